@@ -1,0 +1,11 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Removes accents, letter case and redundant whitespace, so "RELÓGIO " equals "relogio". */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
