@@ -2,7 +2,9 @@ import type { NumberError } from './money/parseNumber';
 import type { NameError } from './records/parseName';
 import { createFailure, createSuccess, type Result } from './result';
 
-export type FieldError = NumberError | NameError;
+type RowError = { code: 'belowStart' | 'notAscending' } | { code: 'overlap'; bandNumber: number };
+
+export type FieldError = NumberError | NameError | RowError;
 
 export type FieldErrors<FieldName extends PropertyKey> = Partial<Record<FieldName, FieldError>>;
 
@@ -20,4 +22,19 @@ export function combineFields<Values>(
     else errors[name] = field.error;
   }
   return Object.keys(errors).length === 0 ? createSuccess(values) : createFailure(errors);
+}
+
+/** Until a submit, hides the errors of fields that are only unfinished: empty, or "0" of "0,50". */
+export function getVisibleErrors<Name extends string>(
+  parsed: Result<unknown, FieldErrors<Name>>,
+  isSubmitted: boolean,
+): FieldErrors<Name> {
+  const visibleErrors: FieldErrors<Name> = {};
+  if (parsed.ok) return visibleErrors;
+  for (const name in parsed.error) {
+    const error = parsed.error[name];
+    const isUnfinished = error?.code === 'required' || error?.code === 'zero';
+    if (isSubmitted || !isUnfinished) visibleErrors[name] = error;
+  }
+  return visibleErrors;
 }

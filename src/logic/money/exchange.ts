@@ -21,3 +21,9 @@ export function convertForeignCost(
   const scaledCost = BigInt(amount) * BigInt(Math.round(rate * rateScale)) * BigInt(chargesFactor);
   return divideRoundingHalfUp(scaledCost, BigInt(rateScale * BASIS_POINT_SCALE * step)) * step;
 }
+
+export interface DatedRate {
+  rate: number;
+  /** The rate's publication date as YYYY-MM-DD. */
+  date: string;
+}

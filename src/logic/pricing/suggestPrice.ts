@@ -119,3 +119,10 @@ export function suggestPrice(model: PricingModel): PriceSuggestion | null {
     lowerPrice: findLowerPrice(model, lowestReachingPrice, price),
   };
 }
+
+/** Whether the margin target has a price when its percentage is read as a markup. */
+export function isPossibleAsMarkup(model: PricingModel): boolean {
+  const { kind, value } = model.inputs.target;
+  const inputs = { ...model.inputs, target: { kind: 'markup', value } as const };
+  return kind === 'margin' && suggestPrice({ ...model, inputs }) !== null;
+}

@@ -18,9 +18,9 @@ export const BADGE_COLORS = [
   'pink',
   'slate',
   'blue',
-  'teal',
-  'purple',
   'brown',
+  'purple',
+  'teal',
 ] as const;
 
 export type Language = (typeof LANGUAGES)[number];

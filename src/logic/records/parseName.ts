@@ -12,3 +12,11 @@ export function parseName(text: string, maxLength: number): Result<string, NameE
   if (name.length > maxLength) return createFailure({ code: 'tooLong', maxLength });
   return createSuccess(name);
 }
+
+/** Appends `suffix`, and shortens `name` by whole characters if the result exceeds `maxLength`. */
+export function appendNameSuffix(name: string, suffix: string, maxLength: number): string {
+  const characters = Array.from(name);
+  while (characters.length > 0 && `${characters.join('')} ${suffix}`.length > maxLength)
+    characters.pop();
+  return `${characters.join('').trimEnd()} ${suffix}`;
+}

@@ -1,0 +1,3 @@
+export function AdBanner(_: { placement: 'result' | 'history' }) {
+  return null;
+}

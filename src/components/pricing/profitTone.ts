@@ -1,0 +1,3 @@
+export function getProfitTone(profit: number): 'green' | 'red' {
+  return profit < 0 ? 'red' : 'green';
+}

@@ -1,0 +1,52 @@
+import type { calculator as english } from '../en/calculator';
+
+export const calculator: typeof english = {
+  calculate: 'Calcular',
+  clear: 'Nuevo producto',
+  cleared: 'Listo para un nuevo producto.',
+  emptyHint: 'Ingresa el costo y la meta para ver cuánto cobrar.',
+  namePlaceholder: 'Solo hace falta para guardar',
+  savedFees: 'Tarifas del cálculo guardado',
+  targetLabels: {
+    margin: 'Margen deseado',
+    markup: 'Markup deseado',
+    profit: 'Ganancia deseada',
+  },
+  switchToMarkup: '¿Quisiste decir un markup de {{pct}} sobre el costo?',
+  weightUnit: 'Unidad de peso',
+  wholeGrams: 'Usa gramos enteros o cambia a kg.',
+  boxSize: 'Tamaño de la caja (opcional)',
+  boxLength: 'Largo',
+  boxWidth: 'Ancho',
+  boxHeight: 'Alto',
+  boxHint: 'Una caja grande y liviana se cobra por su tamaño.',
+  billedWeight: 'Se cobra como {{weight}}',
+  moreCosts: 'Más costos',
+  moreCostsHint: 'Kit, envío, publicidad, afiliado',
+  kitOf: 'Kit de {{units}}',
+  pack: {
+    open: '{{field}}: calcular por paquete',
+    title: 'Lo compré por paquete',
+    price: 'Precio del paquete',
+    count: 'Unidades del paquete',
+    hint: 'El costo por unidad se redondea hacia arriba.',
+    apply: 'Usar {{cost}} por unidad',
+  },
+  foreign: {
+    toggle: 'Costo en otra moneda',
+    currency: 'Moneda del costo',
+    loading: 'Buscando el tipo de cambio…',
+    marketRate: 'Cambio del {{date}}. Puedes escribir otro.',
+    cachedRate: 'Sin conexión. Se usa el cambio guardado del {{date}}.',
+    noRate: 'No hay un tipo de cambio disponible. Escribe el que pagaste.',
+    typedRate: 'Tu tipo de cambio. Bórralo para usar el del día.',
+    importChargesHint: 'Impuestos y aranceles, sumados al costo convertido.',
+    convertedCost: 'Costo convertido: {{cost}}',
+  },
+  baseline: {
+    title: 'Comparado con el {{date}}',
+    unchanged: 'El precio y la ganancia son los mismos hoy.',
+    changed:
+      'Cambio de precio: {{change}}. El precio guardado de {{price}} dejaba {{profitThen}} y hoy deja {{profitNow}}.',
+  },
+};

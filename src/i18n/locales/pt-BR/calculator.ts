@@ -1,0 +1,52 @@
+import type { calculator as english } from '../en/calculator';
+
+export const calculator: typeof english = {
+  calculate: 'Calcular',
+  clear: 'Novo produto',
+  cleared: 'Pronto para um novo produto.',
+  emptyHint: 'Informe o custo e a meta para ver quanto cobrar.',
+  namePlaceholder: 'Só é preciso para salvar',
+  savedFees: 'Taxas do cálculo salvo',
+  targetLabels: {
+    margin: 'Margem desejada',
+    markup: 'Markup desejado',
+    profit: 'Lucro desejado',
+  },
+  switchToMarkup: 'Quis dizer markup de {{pct}} sobre o custo?',
+  weightUnit: 'Unidade de peso',
+  wholeGrams: 'Use gramas inteiros ou mude para kg.',
+  boxSize: 'Tamanho da caixa (opcional)',
+  boxLength: 'Compr.',
+  boxWidth: 'Largura',
+  boxHeight: 'Altura',
+  boxHint: 'Uma caixa grande e leve é cobrada pelo tamanho.',
+  billedWeight: 'Cobrado como {{weight}}',
+  moreCosts: 'Mais custos',
+  moreCostsHint: 'Kit, frete, publicidade, afiliado',
+  kitOf: 'Kit com {{units}}',
+  pack: {
+    open: '{{field}}: calcular pelo pacote',
+    title: 'Comprei em pacote',
+    price: 'Preço do pacote',
+    count: 'Itens no pacote',
+    hint: 'O custo por item é arredondado para cima.',
+    apply: 'Usar {{cost}} por item',
+  },
+  foreign: {
+    toggle: 'Custo em outra moeda',
+    currency: 'Moeda do custo',
+    loading: 'Buscando a cotação…',
+    marketRate: 'Cotação de {{date}}. Você pode digitar outra.',
+    cachedRate: 'Sem conexão. Usando a cotação salva de {{date}}.',
+    noRate: 'Nenhuma cotação disponível. Digite a que você pagou.',
+    typedRate: 'Sua cotação. Apague para usar a do dia.',
+    importChargesHint: 'IOF e impostos, somados ao custo convertido.',
+    convertedCost: 'Custo convertido: {{cost}}',
+  },
+  baseline: {
+    title: 'Comparado com {{date}}',
+    unchanged: 'O preço e o lucro são os mesmos hoje.',
+    changed:
+      'Mudança no preço: {{change}}. O preço salvo de {{price}} deixava {{profitThen}} e hoje deixa {{profitNow}}.',
+  },
+};

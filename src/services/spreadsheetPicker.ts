@@ -1,0 +1,1 @@
+export type SpreadsheetPicker = Record<never, never>;

@@ -1,0 +1,45 @@
+import type { SourceChoice } from '@/logic/calculator/draft';
+import { parseDraft, type DraftErrors } from '@/logic/calculator/parseDraft';
+import { toLocalDay } from '@/logic/dateRange';
+import type { SaleInputs } from '@/logic/records/calculation';
+import { NO_PLATFORM_SOURCE, type FeeSource } from '@/logic/records/feeSource';
+import type { Result } from '@/logic/result';
+
+import { useLocalizer } from './appContext';
+import { useDraft, useDraftProperty } from './draftStore';
+import { useExchangeRate } from './useExchangeRate';
+import { useFeeSources } from './useFeeSources';
+import { useNow } from './useNow';
+import { useSettings } from './useSettings';
+
+function resolveSource(choice: SourceChoice, sources: readonly FeeSource[]): FeeSource {
+  const defaultSource = sources[0] ?? NO_PLATFORM_SOURCE;
+  if (choice.type === 'firstProfile') return defaultSource;
+  if (choice.type === 'snapshot') return choice.source;
+  if (choice.id === null) return NO_PLATFORM_SOURCE;
+  return sources.find((source) => source.id === choice.id) ?? defaultSource;
+}
+
+/** The fee source that is selected in the calculator. */
+export function useDraftSource(): FeeSource {
+  const [sourceChoice] = useDraftProperty('sourceChoice');
+  const sources = useFeeSources();
+  return resolveSource(sourceChoice, sources);
+}
+
+/** The calculator's draft, parsed with the current settings and exchange rate. */
+export function useDraftInputs({
+  isWeightUsed,
+}: {
+  isWeightUsed: boolean;
+}): Result<SaleInputs, DraftErrors> {
+  const draft = useDraft();
+  const { currency, rounding } = useSettings();
+  const { decimalMark } = useLocalizer();
+  const now = useNow();
+  const { marketRate } = useExchangeRate(
+    draft.foreignCurrency && { base: draft.foreignCurrency, quote: currency },
+  );
+  const today = toLocalDay(now);
+  return parseDraft(draft, { currency, rounding, decimalMark, marketRate, today, isWeightUsed });
+}
