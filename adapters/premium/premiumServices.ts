@@ -1,0 +1,5 @@
+import type { PremiumServices } from '@/services/premiumServices';
+
+export function createPremiumServices(): PremiumServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SpreadsheetPicker } from '@/services/spreadsheetPicker';
+
+export const spreadsheetPicker: SpreadsheetPicker = {};

@@ -1,0 +1,1 @@
+export { PlatformEditorScreen as default } from '@/screens/platformEditor/PlatformEditorScreen';

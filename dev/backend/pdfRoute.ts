@@ -1,0 +1,5 @@
+import { Hono } from 'hono';
+
+export function createPdfRoute(): Hono {
+  return new Hono();
+}

@@ -1,0 +1,5 @@
+import type { PremiumServices } from '@/services/premiumServices';
+
+export function createStandInPremiumServices(): PremiumServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function MarginCheckCard() {
+  return null;
+}

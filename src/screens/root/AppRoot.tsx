@@ -1,0 +1,49 @@
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/state/appContext';
+import { loadApp, type Startup } from '@/state/loadApp';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/theme/palette';
+import { PaletteContext } from '@/theme/usePalette';
+
+import { AppProviders } from './AppProviders';
+import { StartupErrorScreen } from './ErrorScreens';
+
+interface AppRootProps extends PropsWithChildren {
+  services: Services;
+  initialStartup: Promise<Startup>;
+}
+
+export function AppRoot({ services, initialStartup, children }: AppRootProps) {
+  const colorScheme = useColorScheme();
+  const [pendingStartup, setPendingStartup] = useState(initialStartup);
+  const [startup, setStartup] = useState<Startup | null>(null);
+
+  useEffect(() => {
+    void pendingStartup.then(setStartup);
+  }, [pendingStartup]);
+
+  useEffect(() => {
+    if (startup) hideAsync().catch(() => undefined);
+  }, [startup]);
+
+  if (!startup) return null;
+  return (
+    <ServicesContext value={services}>
+      <PaletteContext value={colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE}>
+        <StatusBar style="auto" />
+        {startup.ok ? (
+          <AppProviders {...startup.value}>{children}</AppProviders>
+        ) : (
+          <StartupErrorScreen
+            failure={startup.error}
+            onRetry={() => setPendingStartup(loadApp(services))}
+          />
+        )}
+      </PaletteContext>
+    </ServicesContext>
+  );
+}

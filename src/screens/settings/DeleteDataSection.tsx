@@ -1,0 +1,3 @@
+export function DeleteDataSection() {
+  return null;
+}
