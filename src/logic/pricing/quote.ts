@@ -39,3 +39,17 @@ export function createQuote(
     breakdown: getBreakdown(model, price),
   };
 }
+
+/** Moves the breakdown of `quote` to `manualPrice` without solving again. */
+export function repriceQuote(quote: Quote, manualPrice: number): Quote {
+  if (quote.status !== 'priced' && quote.status !== 'impossible') return quote;
+  const { model } = quote;
+  const suggestion = quote.status === 'priced' ? quote.suggestion : null;
+  return {
+    status: 'priced',
+    model,
+    suggestion,
+    manualPrice,
+    breakdown: getBreakdown(model, manualPrice),
+  };
+}
