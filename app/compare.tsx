@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen';
+export { CompareScreen as default } from '@/screens/compare/CompareScreen';

@@ -7,7 +7,8 @@ import { Notice } from '../feedback/Notice';
 interface LowerPriceNoticeProps {
   lowerPrice: LowerPrice;
   currency: Currency;
-  onSelectPrice: (price: number) => void;
+  /** Absent where the price is read-only. */
+  onSelectPrice?: (price: number) => void;
 }
 
 export function LowerPriceNotice({ lowerPrice, currency, onSelectPrice }: LowerPriceNoticeProps) {
@@ -18,10 +19,12 @@ export function LowerPriceNotice({ lowerPrice, currency, onSelectPrice }: LowerP
       accent="blue"
       icon="pricetag"
       message={t(`pricing.lowerPrice.${lowerPrice.reason}`, { price })}
-      action={{
-        label: t('pricing.usePrice', { price }),
-        onPress: () => onSelectPrice(lowerPrice.price),
-      }}
+      action={
+        onSelectPrice && {
+          label: t('pricing.usePrice', { price }),
+          onPress: () => onSelectPrice(lowerPrice.price),
+        }
+      }
     />
   );
 }

@@ -9,9 +9,11 @@ import { usePalette } from '@/theme/usePalette';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
+/** A profile, a structure or a source snapshot. */
+export type BadgeSource = { name: string; badgeColor: BadgeColor } | { type: 'none' };
+
 interface SourceBadgeProps {
-  /** A profile, a structure or a source snapshot. */
-  source: { name: string; badgeColor: BadgeColor } | { type: 'none' };
+  source: BadgeSource;
   size?: 'regular' | 'large';
 }
 

@@ -1,1 +1,36 @@
-export const compare = {};
+export const compare = {
+  title: 'Compare',
+  savedTitle: 'Saved comparison',
+  question: 'Where should you sell it?',
+  cost: 'Cost {{cost}}',
+  sharedPrice: 'Shared price',
+  savedOn: 'Saved on',
+  compared: 'Platforms compared',
+  selectedCount: '{{selected}} of {{total}}',
+  chooseTitle: 'Platforms to compare',
+  chooseHint: 'Choose from {{min}} to {{max}}.',
+  save: 'Save comparison',
+  best: 'Best',
+  suggested: 'Suggested',
+  netMargin: 'Net margin',
+  feesUsed: 'Fees used',
+  bandWarning:
+    'No fee band holds its own result, so the suggested price is the lowest that reaches the target.',
+  rowsNote:
+    'Suggested is each platform’s price for your target. Profit and margin are for a sale at {{price}}.',
+  chartLabel: 'Profit by price, one line per platform',
+  winnerByPrice: 'Best at each price',
+  tooFewTitle: 'It takes two to compare',
+  tooFewMessage:
+    'Add the other platforms you sell on, and see where this product leaves you the most.',
+  verdict: {
+    weightRequired: 'Enter the weight above to rank all the platforms.',
+    noPrice: 'No platform can reach this target. Type a price above to compare them anyway.',
+    allLoseTitle: 'Every platform loses money',
+    allLose: 'At {{price}}, the smallest loss is {{loss}} per sale ({{name}}).',
+    tieTitle: 'A tie: {{names}}',
+    tie: 'At {{price}}, each leaves you {{profit}} per sale.',
+    winnerTitle: '{{name}} leaves you the most',
+    winner: 'At {{price}}, it earns {{lead}} more per sale than {{name}}.',
+  },
+};
