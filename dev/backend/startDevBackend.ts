@@ -1,3 +1,9 @@
+import { startHttpServer } from '../../server/src/http/httpServer';
+
+import { createDevApp } from './devApp';
+import { createStandInMailer } from './standInMailer';
+import { createStandInOptions } from './standInOptions';
+
 export interface DevBackendOptions {
   port: number;
   /** A SQLite file, or ":memory:". */
@@ -7,8 +13,20 @@ export interface DevBackendOptions {
 }
 
 /** Resolves once the backend listens on 127.0.0.1. */
-export async function startDevBackend(
-  options: DevBackendOptions,
-): Promise<{ close(): Promise<void> }> {
-  return { close: async () => undefined };
+export async function startDevBackend({
+  port,
+  databasePath,
+  appOrigin,
+}: DevBackendOptions): Promise<{ close(): Promise<void> }> {
+  const options = {
+    ...createStandInOptions(databasePath),
+    mailer: createStandInMailer(({ email, code }) => console.log(`Code for ${email}: ${code}`)),
+  };
+  const server = await startHttpServer(createDevApp(options, appOrigin), '127.0.0.1', port);
+  return {
+    async close() {
+      await server.close();
+      options.database.close();
+    },
+  };
 }

@@ -32,6 +32,9 @@ export const rateQuerySchema = z.strictObject({
   quote: z.enum(COST_CURRENCIES),
 });
 
+/** The most decimals that `rate` has in a response. */
+export { EXCHANGE_RATE_DECIMALS } from '../money/exchange';
+
 export const rateResponseSchema = z.object({ rate: z.number().positive(), date: z.iso.date() });
 
 const ENVELOPE_FIELDS = { id: true, updatedAt: true, deleted: true } as const;
@@ -68,6 +71,8 @@ export const syncResponseSchema = z.object({
 });
 
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
+export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 export type CodeResponse = z.infer<typeof codeResponseSchema>;
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
+export type RateResponse = z.infer<typeof rateResponseSchema>;

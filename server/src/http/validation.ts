@@ -1,0 +1,25 @@
+import { zValidator } from '@hono/zod-validator';
+import type { MiddlewareHandler, ValidationTargets } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import type { ZodType } from 'zod';
+
+import { respondWithError } from './errors';
+
+/** The limit for a body that holds an e-mail address or a code. */
+export const MAX_FORM_BYTES = 4096;
+
+export function limitBody(maxBytes: number): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError: (context) => respondWithError(context, 'body_too_large'),
+  });
+}
+
+export function validateInput<Target extends keyof ValidationTargets, Schema extends ZodType>(
+  target: Target,
+  schema: Schema,
+) {
+  return zValidator(target, schema, (result, context) =>
+    result.success ? undefined : respondWithError(context, 'invalid_request'),
+  );
+}
