@@ -1,5 +1,15 @@
 import type { AccountServices } from '@/services/accountServices';
 
+import { createHttpBackend } from './httpBackend';
+import { createNetInfoConnectivity } from './netInfoConnectivity';
+import { secureTokenStore } from './secureTokenStore';
+
 export function createAccountServices(backendUrl: string | null): AccountServices {
-  return { rateSource: null };
+  const backend = backendUrl === null ? null : createHttpBackend({ baseURL: backendUrl });
+  return {
+    backend,
+    rateSource: backend,
+    tokenStore: secureTokenStore,
+    connectivity: createNetInfoConnectivity(),
+  };
 }

@@ -1,0 +1,130 @@
+import { and, getTableColumns, gt, not, sql } from 'drizzle-orm';
+
+import type { RecordKind } from '@/logic/records/apiLimits';
+import type { Calculation } from '@/logic/records/calculation';
+import type { CostStructure } from '@/logic/records/costStructure';
+import type { PlatformProfile } from '@/logic/records/platformProfile';
+
+import { replaceCalculations, selectCalculations } from './calculationRows';
+import type { Session } from './database';
+import { isInList, type RecordTable } from './recordSql';
+import { isUnsent, TABLES_BY_KIND } from './recordTables';
+import { calculations, profiles, structures } from './schema';
+
+export interface RecordsByKind {
+  profile: PlatformProfile[];
+  structure: CostStructure[];
+  calculation: Calculation[];
+}
+
+export interface RecordKey {
+  kind: RecordKind;
+  id: string;
+}
+
+export interface RecordVersion extends RecordKey {
+  updatedAt: number;
+}
+
+export interface ServerChanges {
+  records: RecordsByKind;
+  /** Deleted records whose contents the server has purged. */
+  purgedKeys: RecordKey[];
+}
+
+function getRecordColumns<Table extends RecordTable>(table: Table) {
+  const { unsent, ...recordColumns } = getTableColumns(table);
+  return recordColumns;
+}
+
+/** Omits each table that has no element in `keys`. */
+function groupByTable<Key extends RecordKey>(keys: readonly Key[]): [RecordTable, Key[]][] {
+  const kinds = new Set(keys.map((key) => key.kind));
+  return [...kinds].map((kind) => [TABLES_BY_KIND[kind], keys.filter((key) => key.kind === kind)]);
+}
+
+function hasIdOf(table: RecordTable, records: readonly { id: string }[]) {
+  const ids = records.map((record) => record.id);
+  return isInList(table.id, ids);
+}
+
+/** Returns up to `limit` unsent records of each kind in id order, starting after `afterIds`. */
+export async function selectUnsentRecords(
+  session: Session,
+  afterIds: Record<RecordKind, string>,
+  limit: number,
+): Promise<RecordsByKind> {
+  return {
+    profile: await session
+      .select(getRecordColumns(profiles))
+      .from(profiles)
+      .where(and(isUnsent(profiles), gt(profiles.id, afterIds.profile)))
+      .orderBy(profiles.id)
+      .limit(limit),
+    structure: await session
+      .select(getRecordColumns(structures))
+      .from(structures)
+      .where(and(isUnsent(structures), gt(structures.id, afterIds.structure)))
+      .orderBy(structures.id)
+      .limit(limit),
+    calculation: await selectCalculations(session, {
+      where: and(isUnsent(calculations), gt(calculations.id, afterIds.calculation)),
+      orderBy: [calculations.id],
+      limit,
+    }),
+  };
+}
+
+/** A row that was edited after `versions` were read has a later stamp, and stays unsent. */
+export async function markVersionsSent(
+  session: Session,
+  versions: readonly RecordVersion[],
+): Promise<void> {
+  for (const [table, tableVersions] of groupByTable(versions)) {
+    const pairsJson = JSON.stringify(tableVersions.map(({ id, updatedAt }) => [id, updatedAt]));
+    const sentPairs = sql`select value ->> 0, value ->> 1 from json_each(${pairsJson})`;
+    await session
+      .update(table)
+      .set({ unsent: false })
+      .where(sql`(${table.id}, ${table.updatedAt}) in (${sentPairs})`);
+  }
+}
+
+export async function markAllRecordsUnsent(session: Session): Promise<void> {
+  for (const table of Object.values(TABLES_BY_KIND)) {
+    await session.update(table).set({ unsent: true });
+  }
+}
+
+/** Overwrites local rows without comparing stamps, except the rows that are unsent. */
+export async function applyServerChanges(
+  session: Session,
+  { records, purgedKeys }: ServerChanges,
+): Promise<void> {
+  for (const [table, keys] of groupByTable(purgedKeys)) await deleteSentRows(session, table, keys);
+
+  for (const profile of await deleteSentRows(session, profiles, records.profile)) {
+    await session.insert(profiles).values({ ...profile, unsent: false });
+  }
+  for (const structure of await deleteSentRows(session, structures, records.structure)) {
+    await session.insert(structures).values({ ...structure, unsent: false });
+  }
+  const newCalculations = await deleteSentRows(session, calculations, records.calculation);
+  await replaceCalculations(session, newCalculations, { unsent: false });
+}
+
+/** Deletes the rows of `records` unless they are unsent. Returns the records left without a row. */
+async function deleteSentRows<Item extends { id: string }>(
+  session: Session,
+  table: RecordTable,
+  records: readonly Item[],
+): Promise<Item[]> {
+  if (records.length === 0) return [];
+  await session.delete(table).where(and(hasIdOf(table, records), not(isUnsent(table))));
+  const unsentRows = await session
+    .select({ id: table.id })
+    .from(table)
+    .where(hasIdOf(table, records));
+  const unsentIds = new Set(unsentRows.map((row) => row.id));
+  return records.filter((record) => !unsentIds.has(record.id));
+}
