@@ -1,5 +1,8 @@
 import type { PremiumServices } from '@/services/premiumServices';
 
+import { PremiumAdSlot } from './PremiumAdSlot';
+import { createStoreBilling } from './storeBilling';
+
 export function createPremiumServices(): PremiumServices {
-  return {};
+  return { billing: createStoreBilling(), AdSlot: PremiumAdSlot };
 }

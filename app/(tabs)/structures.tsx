@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen';
+export { StructuresScreen as default } from '@/screens/structures/StructuresScreen';

@@ -1,0 +1,1 @@
+export { StructureEditorScreen as default } from '@/screens/structureEditor/StructureEditorScreen';
