@@ -29,7 +29,11 @@ export interface ChartMarker extends ChartPoint {
 /** A shaded interval of the x axis. */
 export interface ChartZone extends Interval {
   color: string;
+  /** Draws a solid strip along the top instead of shading the plot. */
+  isStrip?: boolean;
 }
+
+const STRIP_PROPS = { y: 0, height: 5, rx: 2.5, opacity: 1 };
 
 interface LineChartProps {
   /** What the chart shows, for screen readers. */
@@ -70,7 +74,7 @@ export function LineChart({
       {width > 0 && (
         <>
           <Svg width={width} height={height}>
-            {zones?.map(({ min, max, color }) => (
+            {zones?.map(({ min, max, color, isStrip }) => (
               <Rect
                 key={min}
                 x={toX(min)}
@@ -79,6 +83,7 @@ export function LineChart({
                 height={plotBottom - insets.top}
                 fill={color}
                 opacity={0.13}
+                {...(isStrip && STRIP_PROPS)}
               />
             ))}
             {yAxis.ticks.map(({ value }) => (

@@ -67,7 +67,9 @@ export function ComparisonChart({ rows, sharedPrice, currency }: ComparisonChart
           )}
           lines={series}
           zones={winnerRanges.flatMap(({ minPrice, maxPrice, winners }) =>
-            winners.slice(0, 1).map(({ color }) => ({ min: minPrice, max: maxPrice, color })),
+            winners
+              .slice(0, 1)
+              .map(({ color }) => ({ min: minPrice, max: maxPrice, color, isStrip: true })),
           )}
           markers={series.map(({ color, sharedProfit }) => ({
             x: sharedPrice,

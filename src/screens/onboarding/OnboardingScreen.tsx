@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -7,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { BrandMark } from '@/components/text/BrandMark';
 import { Text } from '@/components/text/Text';
 import { useLocalizer } from '@/state/appContext';
-import { useUpdateSettings } from '@/state/useSettings';
+import { useSettings, useUpdateSettings } from '@/state/useSettings';
 import { spacing } from '@/theme/tokens';
 
 import { CurrencyRow, LanguageRow } from '../settings/PreferenceRows';
@@ -22,7 +23,10 @@ const FEATURES = [
 
 export function OnboardingScreen() {
   const { t } = useLocalizer();
+  const { isOnboarded } = useSettings();
   const updateSettings = useUpdateSettings();
+  if (isOnboarded) return <Redirect href="/" />;
+
   return (
     <Screen
       footer={

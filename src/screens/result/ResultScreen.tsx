@@ -83,8 +83,6 @@ export function ResultScreen() {
     >
       <ResultCard source={source.snapshot} quote={quote} onSelectPrice={typedPrice.setPrice} />
       <ActionTiles actions={saveContent ? [...actions, exportAction] : actions} />
-      <PriceExplorer model={model} quote={pricedQuote} typedPrice={typedPrice} />
-      <AdBanner placement="result" />
       {pricedQuote && (
         <Section title={t('pricing.breakdown')}>
           <Card>
@@ -95,6 +93,8 @@ export function ResultScreen() {
       {pricedQuote?.suggestion && (
         <PriceWorking model={model} suggestion={pricedQuote.suggestion} />
       )}
+      <AdBanner placement="result" />
+      <PriceExplorer model={model} quote={pricedQuote} typedPrice={typedPrice} />
       {pricedQuote && (
         <DiscountPlanner
           model={model}

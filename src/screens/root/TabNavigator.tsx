@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useLocalizer } from '@/state/appContext';
+import { useSettings } from '@/state/useSettings';
 import { contentColumn, spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
@@ -58,6 +60,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  const { isOnboarded } = useSettings();
+  if (!isOnboarded) return <Redirect href="/onboarding" />;
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ route }) => (

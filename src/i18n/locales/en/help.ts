@@ -23,4 +23,8 @@ export const help = {
     title: 'Why one shared price?',
     body: 'At its own suggested price, every platform gives you the same margin, so the most expensive one would seem to win. Ranking them all at one price shows which really leaves you more.',
   },
+  costLines: {
+    title: 'Three kinds of cost',
+    body: 'A fixed amount is the same on every sale, like delivery. A % of the price grows with what you charge, like a card fee or a tax. A % of the cost applies to the product cost without packaging, like losses or a share of the rent.',
+  },
 };

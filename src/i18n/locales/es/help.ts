@@ -25,4 +25,8 @@ export const help: typeof english = {
     title: '¿Por qué un mismo precio?',
     body: 'A su propio precio sugerido, toda plataforma da el mismo margen, y la más cara parecería ganar. Compararlas al mismo precio muestra cuál te deja más de verdad.',
   },
+  costLines: {
+    title: 'Tres tipos de costo',
+    body: 'El monto fijo es igual en cada venta, como la entrega. El % del precio crece con lo que cobras, como la comisión de la tarjeta o un impuesto. El % del costo se aplica al costo del producto sin el empaque, como las mermas o una parte del alquiler.',
+  },
 };

@@ -25,4 +25,8 @@ export const help: typeof english = {
     title: 'Por que um preço único?',
     body: 'No próprio preço sugerido, toda plataforma dá a mesma margem, e a mais cara pareceria a melhor. Comparar todas no mesmo preço mostra em qual sobra mais de verdade.',
   },
+  costLines: {
+    title: 'Três tipos de custo',
+    body: 'O valor fixo é igual em toda venda, como a entrega. O % do preço cresce com o que você cobra, como a taxa do cartão ou um imposto. O % do custo incide sobre o custo do produto sem a embalagem, como perdas ou uma parte do aluguel.',
+  },
 };
