@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen';
+export { HistoryScreen as default } from '@/screens/history/HistoryScreen';

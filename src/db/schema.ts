@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { SaleCurrency } from '@/logic/money/currency';
@@ -77,8 +77,9 @@ export const calculations = sqliteTable(
     >(),
   },
   (table) => [
+    // Read backward, this is History's order: newest first, then by name.
     index('calculations_by_date')
-      .on(table.createdAt, table.productKey, table.sourceId, table.comparisonGroupId)
+      .on(table.createdAt, desc(table.productKey), table.sourceId, table.comparisonGroupId)
       .where(sql`deleted = 0`),
     index('calculations_by_product')
       .on(table.productKey, table.createdAt, table.sourceId, table.comparisonGroupId)

@@ -1,1 +1,33 @@
-export const history = {};
+export const history = {
+  search: 'Search products',
+  clearSearch: 'Clear search',
+  filters: 'Filters',
+  allSources: 'All platforms',
+  deletedSource: 'Deleted',
+  productCount_one: '{{count, integer}} product',
+  productCount_other: '{{count, integer}} products',
+  entryCount_one: '{{count, integer}} entry',
+  entryCount_other: '{{count, integer}} entries',
+  latestOf: 'Latest {{shown}} of {{total, integer}} entries',
+  priceSpreadsheet: 'Price a spreadsheet',
+  marginCheck: 'Margin check',
+  seeDetails: 'See details',
+  calculationDeleted: 'Calculation deleted.',
+  comparisonDeleted: 'Comparison deleted.',
+  undoFailed: 'Could not undo.',
+  comparison: {
+    title: 'Comparison of {{sourceCount}}',
+    best: 'Best: {{name}}',
+    shown: 'Showing {{name}}',
+  },
+  empty: {
+    title: 'Nothing saved yet',
+    message: 'Save a calculation to follow its price and margin over time.',
+    action: 'Price a product',
+  },
+  noMatch: {
+    title: 'Nothing matches',
+    message: 'Try another name, platform or period.',
+    action: 'Clear filters',
+  },
+};

@@ -1,0 +1,1 @@
+export { SideBySideScreen as default } from '@/screens/sideBySide/SideBySideScreen';

@@ -1,0 +1,45 @@
+import type { Interval } from '../chartScale';
+import type { SaleCurrency } from '../money/currency';
+import type { Calculation } from '../records/calculation';
+
+/** The calculations of one product on one source. */
+export interface TrendSeries {
+  /** Oldest first. */
+  calculations: Calculation[];
+  first: Calculation;
+  latest: Calculation;
+}
+
+/** What one pair of charts shows. Amounts in different currencies never share a chart. */
+export interface PriceTrend {
+  currency: SaleCurrency;
+  period: Interval;
+  series: TrendSeries[];
+}
+
+function groupBySource(calculations: readonly Calculation[]): TrendSeries[] {
+  const seriesBySourceId = new Map<string | null, TrendSeries>();
+  for (const calculation of calculations) {
+    const series = seriesBySourceId.get(calculation.sourceId);
+    seriesBySourceId.set(calculation.sourceId, {
+      calculations: [...(series?.calculations ?? []), calculation],
+      first: series?.first ?? calculation,
+      latest: calculation,
+    });
+  }
+  return [...seriesBySourceId.values()];
+}
+
+/** Returns a trend per currency, most recently used first. `calculations` must be oldest first. */
+export function listPriceTrends(calculations: readonly Calculation[]): PriceTrend[] {
+  const currencies = new Set(calculations.map(({ currency }) => currency).reverse());
+  return [...currencies].map((currency) => {
+    const inCurrency = calculations.filter((calculation) => calculation.currency === currency);
+    const times = inCurrency.map(({ createdAt }) => createdAt);
+    return {
+      currency,
+      period: { min: Math.min(...times), max: Math.max(...times) },
+      series: groupBySource(inCurrency),
+    };
+  });
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AdBanner } from '@/components/ads/AdBanner';
+import { ActionTiles } from '@/components/controls/ActionTiles';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { PagedList } from '@/components/history/PagedList';
+import { useEntryActions } from '@/components/history/useEntryActions';
+import type { HistoryProduct } from '@/db/historyRepository';
+import { isFilterActive, type HistoryFilter } from '@/logic/history/historyFilter';
+import { useLocalizer } from '@/state/appContext';
+import type { PagedQuery } from '@/state/usePagedQuery';
+import { spacing } from '@/theme/tokens';
+
+import { MarginCheckCard } from '../marginCheck/MarginCheckCard';
+
+import { MatchCount } from './MatchCount';
+import { ProductCard } from './ProductCard';
+
+interface ProductListProps {
+  query: PagedQuery<HistoryFilter, HistoryProduct>;
+  listedFilter: HistoryFilter;
+  onClearFilter: () => void;
+}
+
+function CatalogTools({ isHidden }: { isHidden: boolean }) {
+  const { t } = useLocalizer();
+  // Hidden rather than unmounted, because mounting MarginCheckCard checks every product again.
+  return (
+    <View style={[styles.tools, isHidden && styles.hidden]}>
+      <ActionTiles
+        actions={[
+          {
+            icon: 'document-text-outline',
+            label: t('history.priceSpreadsheet'),
+            onPress: () => router.push('/import'),
+          },
+          {
+            icon: 'pulse-outline',
+            label: t('history.marginCheck'),
+            onPress: () => router.push('/margin-check'),
+          },
+        ]}
+      />
+      <MarginCheckCard />
+    </View>
+  );
+}
+
+export function ProductList({ query, listedFilter, onClearFilter }: ProductListProps) {
+  const { t } = useLocalizer();
+  const { entryActions, entrySheets } = useEntryActions();
+  return (
+    <>
+      <PagedList
+        testID="history-list"
+        query={query}
+        getKey={(product) => product.key}
+        getItemType={(product) => product.entries.length}
+        renderItem={({ item }) => <ProductCard product={item} entryActions={entryActions} />}
+        ListHeaderComponent={
+          <View style={styles.tools}>
+            <CatalogTools isHidden={isFilterActive(listedFilter)} />
+            <AdBanner placement="history" />
+            <MatchCount filter={listedFilter} />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('history.noMatch.title')}
+            message={t('history.noMatch.message')}
+            action={{ label: t('history.noMatch.action'), onPress: onClearFilter }}
+          />
+        }
+      />
+      {entrySheets}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { gap: spacing.md }, hidden: { display: 'none' } });
