@@ -18,6 +18,6 @@ export function startCrashlytics(): CrashReporter {
   );
 
   return {
-    sendReport: (report) => recordError(crashlytics, createScrubbedError(report), report.code),
+    sendReport: (report) => recordError(crashlytics, createScrubbedError(report)),
   };
 }

@@ -1,3 +1,4 @@
+import { fetch as fetchNetworkState } from '@react-native-community/netinfo';
 import {
   deepLinkToSubscriptions,
   ErrorCode,
@@ -96,19 +97,32 @@ export function createStoreBilling(): Billing {
   }
 
   async function currentEntitlement(): Promise<Receipt> {
+    // Offline, both stores answer from their own caches. StoreKit's would end the grace period
+    // early, and Play's would extend it without limit.
+    if ((await fetchNetworkState()).isConnected === false) throw new Error('device is offline');
     await initConnection();
     return createReceipt(await getAvailablePurchases());
+  }
+
+  function waitForPurchase(
+    productId: string,
+    request: MutationRequestPurchaseArgs,
+  ): Promise<Purchase> {
+    return new Promise((resolve, reject) => {
+      activeRequest = { productId, resolve, reject };
+      // The listeners deliver the outcome, except for a StoreKit transaction they have seen before.
+      requestPurchase(request).then((reply) => {
+        const [purchase] = [reply].flat();
+        if (purchase) resolve(purchase);
+      }, reject);
+    });
   }
 
   async function purchaseProduct(productId: string): Promise<PurchaseResult> {
     await initConnection();
     const request = await createPurchaseRequest(productId);
     try {
-      // The outcome arrives through the listeners, not as the value of requestPurchase.
-      const purchase = await new Promise<Purchase>((resolve, reject) => {
-        activeRequest = { productId, resolve, reject };
-        requestPurchase(request).catch(reject);
-      });
+      const purchase = await waitForPurchase(productId, request);
       if (purchase.purchaseState === 'pending') return { status: 'pending' };
       return { status: 'purchased', receipt: createReceipt([purchase]) };
     } catch (error) {

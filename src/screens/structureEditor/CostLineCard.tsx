@@ -48,21 +48,23 @@ export function CostLineCard({
     value,
     label: t(`structures.kinds.${value}`),
   }));
-  const shareHint = amount
-    ? t('structures.editor.lineAmount', { amount: formatMoney(amount, locale.currency) })
-    : undefined;
   const unitProps =
     line.kind === 'fixed'
       ? { label: t('structures.editor.amount'), prefix: CURRENCY_SYMBOLS[locale.currency] }
-      : { label: t('structures.editor.percentage'), suffix: '%', hint: shareHint };
+      : { label: t('structures.editor.percentage'), suffix: '%' };
 
   return (
     <RowGroup>
       <View role="group" aria-label={title} style={styles.line}>
         <View style={styles.header}>
-          <Text tone="secondary" isStrong style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text isStrong>{title}</Text>
+            {amount !== undefined && (
+              <Text tone="red" isNumeric>
+                {formatMoney(amount, locale.currency)}
+              </Text>
+            )}
+          </View>
           <IconButton
             icon="arrow-up"
             label={t('structures.editor.moveUp', { name })}
@@ -113,5 +115,5 @@ export function CostLineCard({
 const styles = StyleSheet.create({
   line: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

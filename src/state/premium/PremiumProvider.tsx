@@ -8,9 +8,9 @@ import { createPremiumController, type PremiumController } from './premiumContro
 
 const PremiumContext = createContext<PremiumController | null>(null);
 
-/** Checks the store at launch, on foreground and whenever the store reports a change. */
+/** Checks the store at launch, on foreground, on reconnect and when the store reports a change. */
 export function PremiumProvider({ children }: PropsWithChildren) {
-  const { billing, crashReporter } = useServices();
+  const { billing, connectivity, crashReporter } = useServices();
   const database = useDatabase();
   const [controller] = useState(() =>
     createPremiumController({ billing, database, crashReporter }),
@@ -19,15 +19,17 @@ export function PremiumProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     const startRefresh = () => void controller.refreshEntitlement();
     const unsubscribeFromStore = billing.subscribe(startRefresh);
+    const unsubscribeFromNetwork = connectivity.subscribeToReconnect(startRefresh);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') startRefresh();
     });
     startRefresh();
     return () => {
       unsubscribeFromStore();
+      unsubscribeFromNetwork();
       appStateSubscription.remove();
     };
-  }, [billing, controller]);
+  }, [billing, connectivity, controller]);
 
   return <PremiumContext value={controller}>{children}</PremiumContext>;
 }

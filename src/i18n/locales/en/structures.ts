@@ -23,7 +23,7 @@ export const structures = {
   exampleRates: 'These rates are examples. Replace them with what you really pay.',
   starters: {
     social: {
-      name: 'WhatsApp or Instagram',
+      name: 'WhatsApp / Instagram',
       shortName: 'WhatsApp',
     },
     shop: {
@@ -43,7 +43,7 @@ export const structures = {
     cardMachine: 'Card machine',
     bag: 'Bag',
     rent: 'Rent and bills',
-    onlinePayment: 'Online payment',
+    onlinePayment: 'Card fee',
     freeShipping: 'Free shipping',
     advertising: 'Advertising',
   },
@@ -67,7 +67,6 @@ export const structures = {
     kind: 'Kind of cost',
     amount: 'Amount per sale',
     percentage: 'Percentage',
-    lineAmount: '{{amount}} on this sale',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
     addLine: 'Add cost',

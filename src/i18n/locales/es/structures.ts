@@ -25,7 +25,7 @@ export const structures: typeof english = {
   exampleRates: 'Estas tarifas son ejemplos. Cámbialas por lo que pagas de verdad.',
   starters: {
     social: {
-      name: 'WhatsApp o Instagram',
+      name: 'WhatsApp / Instagram',
       shortName: 'WhatsApp',
     },
     shop: {
@@ -45,7 +45,7 @@ export const structures: typeof english = {
     cardMachine: 'Terminal de tarjetas',
     bag: 'Bolsa',
     rent: 'Alquiler y servicios',
-    onlinePayment: 'Pasarela de pago',
+    onlinePayment: 'Tarjeta',
     freeShipping: 'Envío gratis',
     advertising: 'Publicidad',
   },
@@ -69,7 +69,6 @@ export const structures: typeof english = {
     kind: 'Tipo de costo',
     amount: 'Monto por venta',
     percentage: 'Porcentaje',
-    lineAmount: '{{amount}} en esta venta',
     moveUp: 'Subir {{name}}',
     moveDown: 'Bajar {{name}}',
     addLine: 'Agregar costo',

@@ -25,7 +25,7 @@ export const structures: typeof english = {
   exampleRates: 'Estas taxas são exemplos. Troque pelo que você paga de verdade.',
   starters: {
     social: {
-      name: 'WhatsApp ou Instagram',
+      name: 'WhatsApp / Instagram',
       shortName: 'WhatsApp',
     },
     shop: {
@@ -45,7 +45,7 @@ export const structures: typeof english = {
     cardMachine: 'Maquininha',
     bag: 'Sacola',
     rent: 'Aluguel e contas',
-    onlinePayment: 'Pagamento online',
+    onlinePayment: 'Cartão',
     freeShipping: 'Frete grátis',
     advertising: 'Tráfego pago',
   },
@@ -69,7 +69,6 @@ export const structures: typeof english = {
     kind: 'Tipo de custo',
     amount: 'Valor por venda',
     percentage: 'Porcentagem',
-    lineAmount: '{{amount}} nesta venda',
     moveUp: 'Mover {{name}} para cima',
     moveDown: 'Mover {{name}} para baixo',
     addLine: 'Adicionar custo',
