@@ -1,0 +1,1 @@
+export { MarginCheckScreen as default } from '@/screens/marginCheck/MarginCheckScreen';

@@ -1,0 +1,32 @@
+import { FieldMessage } from '@/components/fields/FieldMessage';
+import { Section } from '@/components/layout/Section';
+import { OptionList } from '@/components/sheets/OptionSheet';
+import { describeQuestions } from '@/i18n/describeImport';
+import { useLocalizer } from '@/state/appContext';
+import { useSettings } from '@/state/useSettings';
+
+import type { ImportSetup } from './useImportSetup';
+
+/** An inferred answer is shown too, already selected, so that the seller can correct it. */
+export function QuestionSections({
+  setup: { catalog, answers, setAnswers },
+}: {
+  setup: ImportSetup;
+}) {
+  const localizer = useLocalizer();
+  const { currency } = useSettings();
+  const questions = describeQuestions(catalog.questions, currency, localizer);
+  return questions.map(({ topic, title, options, inferredAnswer }) => (
+    <Section key={topic} title={title}>
+      <OptionList
+        title={title}
+        options={options}
+        value={answers[topic] ?? inferredAnswer ?? undefined}
+        onChange={(answer) => setAnswers({ ...answers, [topic]: answer })}
+      />
+      {catalog.unansweredTopics.includes(topic) && (
+        <FieldMessage error={localizer.t('catalog.questions.unanswered')} />
+      )}
+    </Section>
+  ));
+}
