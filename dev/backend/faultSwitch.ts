@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { Hono } from 'hono';
 import { z } from 'zod';
 
@@ -27,7 +25,7 @@ export function createFaultSwitch(): Hono {
       if (mode === 'unauthorized' && ['/sync', '/account'].includes(context.req.path)) {
         return respondWithError(context, 'unauthorized');
       }
-      if (mode === 'delay') await sleep(DELAY_MS);
+      if (mode === 'delay') await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
       return next();
     });
 }

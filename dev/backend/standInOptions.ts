@@ -1,6 +1,10 @@
 import type { AppOptions } from '../../server/src/appOptions';
 import { openDatabase } from '../../server/src/database/database';
-import { openDeletionLog, type DeletionLog } from '../../server/src/deletion/deletionLog';
+import {
+  getDefaultDeletionLogPath,
+  openDeletionLog,
+  type DeletionLog,
+} from '../../server/src/deletion/deletionLog';
 import { saveRateTable } from '../../server/src/rates/rateTable';
 
 import { FIXED_RATES } from './fixedRates';
@@ -24,9 +28,12 @@ export function createStandInOptions(databasePath = ':memory:'): StandInOptions 
   saveRateTable(database, FIXED_RATES);
   return {
     database,
-    deletionLog: database.memory ? createMemoryDeletionLog() : openDeletionLog(databasePath),
+    deletionLog: database.memory
+      ? createMemoryDeletionLog()
+      : openDeletionLog(getDefaultDeletionLogPath(databasePath)),
     mailer: createStandInMailer(),
     logger: { info: () => undefined, error: console.error },
+    operator: { name: 'Sobra', email: 'support@example.com' },
     authSecret: 'development',
     getNow: () => Date.now(),
     // Every development and test client shares the loopback address.

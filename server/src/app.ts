@@ -9,8 +9,18 @@ import { createAccountRoutes } from './deletion/accountRoutes';
 import { replayDeletions } from './deletion/deleteAccount';
 import { respondWithError } from './http/errors';
 import { logRequests } from './http/logRequests';
+import { createPageRoutes } from './pages/pageRoutes';
 import { createRateRoutes } from './rates/rateRoutes';
 import { createSyncRoutes } from './sync/syncRoutes';
+
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'none'"],
+  styleSrc: ["'self'"],
+  imgSrc: ["'self'"],
+  formAction: ["'self'"],
+  baseUri: ["'none'"],
+  frameAncestors: ["'none'"],
+};
 
 /** Each call is one server start: it replays the deletion log and begins a new run of cursors. */
 export function createApp(options: AppOptions): Hono {
@@ -19,7 +29,8 @@ export function createApp(options: AppOptions): Hono {
   const sessions = createSessionStore(database, getNow);
 
   const app = new Hono();
-  app.use(logRequests(logger), secureHeaders());
+  app.use(logRequests(logger));
+  app.use(secureHeaders({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
 
   app.get('/health', (context) => {
     database.prepare('SELECT 1 FROM runs LIMIT 1').get();
@@ -29,6 +40,7 @@ export function createApp(options: AppOptions): Hono {
   app.route('/sync', createSyncRoutes(options, sessions));
   app.route('/account', createAccountRoutes(options, sessions));
   app.route('/rates', createRateRoutes(database));
+  app.route('/', createPageRoutes(options));
 
   app.notFound((context) => respondWithError(context, 'not_found'));
   app.onError((error, context) => {

@@ -32,7 +32,9 @@ export function createAuthRoutes(options: AppOptions, sessions: SessionStore): H
       clientAddress: getClientAddress(context),
     });
     if ('error' in result) {
-      context.header('Retry-After', result.retryAfterSeconds?.toString());
+      if (result.error === 'rate_limited') {
+        context.header('Retry-After', String(result.retryAfterSeconds));
+      }
       return respondWithError(context, result.error);
     }
     const response: CodeResponse = {

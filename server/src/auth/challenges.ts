@@ -10,7 +10,8 @@ import { DAY_MS, MINUTE_MS, type Clock } from '../time';
 
 import { getSendDelaySeconds } from './sendLimits';
 
-export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const CODE_LIFETIME_MINUTES = 10;
+export const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 const MAX_WRONG_ATTEMPTS_PER_CODE = 5;
 const MAX_WRONG_ATTEMPTS_PER_DAY = 20;
 
@@ -42,7 +43,8 @@ interface OpenChallenge {
 
 type ChallengeResult =
   | { challengeId: string }
-  | { error: 'rate_limited' | 'mail_unavailable'; retryAfterSeconds?: number };
+  | { error: 'rate_limited'; retryAfterSeconds: number }
+  | { error: 'mail_unavailable' };
 
 type VerificationResult =
   { email: string } | { error: 'wrong_code' | 'expired_code' | 'too_many_attempts' };

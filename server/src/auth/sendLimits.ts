@@ -14,6 +14,8 @@ interface SendAttempt {
 }
 
 export const RESEND_INTERVAL_MS = MINUTE_MS;
+/** High, because a mobile carrier puts many sellers behind one IP address. */
+export const MAX_CODES_PER_CLIENT_PER_HOUR = 100;
 
 const EMAIL_LIMITS: readonly SendLimit[] = [
   { maxCount: 1, windowMs: RESEND_INTERVAL_MS },

@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import { DAY_MS, type Clock } from '../time';
 
 const TOKEN_BYTES = 32;
-export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 export interface SessionStore {
   /** Returns the new session's token. */

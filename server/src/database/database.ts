@@ -35,10 +35,19 @@ export function openDatabase(source: string | Buffer): Database {
   return database;
 }
 
-/** Deleted text stays readable in the write-ahead log until the log is truncated. */
+/**
+ * Deleted text stays readable in the write-ahead log until the log is truncated. This has no effect
+ * while a backup is reading; the next hourly purge then truncates it.
+ */
 export function truncateWriteAheadLog(database: Database): void {
-  const isBusy = database.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
-  if (isBusy) {
-    throw new SqliteDatabase.SqliteError('Another connection blocks the checkpoint', 'SQLITE_BUSY');
-  }
+  database.pragma('wal_checkpoint(TRUNCATE)');
+}
+
+/**
+ * Rewrites the database file. When SQLite moves a row between pages, it can leave a stale copy in
+ * the unused part of the old page, which `secure_delete` does not clear.
+ */
+export function compactDatabase(database: Database): void {
+  database.exec('VACUUM');
+  truncateWriteAheadLog(database);
 }

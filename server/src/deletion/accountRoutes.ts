@@ -3,7 +3,6 @@ import { Hono } from 'hono';
 import type { AppOptions } from '../appOptions';
 import { getBearerToken } from '../auth/requireSession';
 import type { SessionStore } from '../auth/sessions';
-import { truncateWriteAheadLog } from '../database/database';
 import { respondWithError } from '../http/errors';
 
 import { deleteAccount } from './deleteAccount';
@@ -11,11 +10,7 @@ import { deleteAccount } from './deleteAccount';
 export function createAccountRoutes(options: AppOptions, sessions: SessionStore): Hono {
   return new Hono().delete('/', (context) => {
     const token = getBearerToken(context);
-    if (sessions.belongsToDeletedAccount(token)) {
-      // The first request can fail at this step, after its transaction has committed.
-      truncateWriteAheadLog(options.database);
-      return context.body(null, 204);
-    }
+    if (sessions.belongsToDeletedAccount(token)) return context.body(null, 204);
 
     const accountId = sessions.renewSession(token);
     if (accountId === undefined) return respondWithError(context, 'unauthorized');

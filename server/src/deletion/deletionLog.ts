@@ -6,9 +6,12 @@ export interface DeletionLog {
   listAccountIds(): string[];
 }
 
-/** Opens the log beside the database file, and creates it if it is missing. */
-export function openDeletionLog(databasePath: string): DeletionLog {
-  const logPath = `${databasePath}.deletions`;
+export function getDefaultDeletionLogPath(databasePath: string): string {
+  return `${databasePath}.deletions`;
+}
+
+/** Creates the file at `logPath` if it is missing. */
+export function openDeletionLog(logPath: string): DeletionLog {
   appendFileSync(logPath, '');
   return {
     // The newline comes first, so that a line cut off by a crash cannot corrupt the next one.
