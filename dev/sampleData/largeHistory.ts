@@ -57,7 +57,7 @@ export function* generateCalculationBatches({
       ...createSampleEntry(random, {
         productName: product.name,
         createdAt,
-        inputs: createSampleInputs(random, product, { createdAt, daysAgo }),
+        inputs: createSampleInputs(product, { createdAt, daysAgo }),
         sources: marketplaceIds.map((marketplaceId) => getSampleSource(marketplaceId, daysAgo)),
       }),
     );

@@ -4,14 +4,13 @@ import { convertForeignCost } from '@/logic/money/exchange';
 import type { SaleInputs } from '@/logic/records/calculation';
 import { OPTIONAL_INPUT_DEFAULTS } from '@/logic/records/saleInputDefaults';
 
-import type { Random } from './random';
 import type { SampleProduct } from './sampleProducts';
 import { SAMPLE_DAY_COUNT } from './sampleProfiles';
 
 const YEARLY_COST_INCREASE = 0.14;
 const IMPORT_CHARGES_PCT = 44;
 const INITIAL_RATES = { USD: 5.12, CNY: 0.71 };
-const TARGET_MARGINS = [18, 20, 20, 22, 25, 25, 28];
+const TARGET_RAISE = { intervalDays: 140, pct: 2 };
 const ENVELOPE_MAX_GRAMS = 500;
 
 interface SampleTime {
@@ -37,19 +36,25 @@ function getCost(
   return { productCost: convertForeignCost(foreignCost, TEMPLATE_CURRENCY), foreignCost };
 }
 
-/** Costs and exchange rates rise through the year, and the target varies from entry to entry. */
-export function createSampleInputs(
-  random: Random,
-  product: SampleProduct,
-  time: SampleTime,
-): SaleInputs {
+function getTargetMargin(
+  { foreignCurrency, weightGrams }: SampleProduct,
+  { daysAgo }: SampleTime,
+): number {
+  const initialMargin = weightGrams > ENVELOPE_MAX_GRAMS ? 15 : 18;
+  const importPremium = foreignCurrency ? 5 : 0;
+  const raiseCount = Math.floor((SAMPLE_DAY_COUNT - daysAgo) / TARGET_RAISE.intervalDays);
+  return initialMargin + importPremium + raiseCount * TARGET_RAISE.pct;
+}
+
+/** Costs, exchange rates and the target rise through the year. */
+export function createSampleInputs(product: SampleProduct, time: SampleTime): SaleInputs {
   return {
     ...OPTIONAL_INPUT_DEFAULTS,
     ...getCost(product, time),
     currency: TEMPLATE_CURRENCY,
     packagingCost: product.weightGrams > ENVELOPE_MAX_GRAMS ? 320 : 150,
     weightGrams: product.weightGrams,
-    target: { kind: 'margin', value: random.pickItem(TARGET_MARGINS) },
+    target: { kind: 'margin', value: getTargetMargin(product, time) },
     rounding: '.90',
     ...product.inputs,
   };

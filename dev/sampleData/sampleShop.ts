@@ -63,7 +63,7 @@ export function createSampleShop(now: number): SampleData {
     listEvents(random, product).flatMap(({ daysAgo, ...pricing }) => {
       const createdAt =
         now - daysAgo * millisecondsInDay - random.nextInteger(0, 3 * millisecondsInHour);
-      const inputs = createSampleInputs(random, product, { createdAt, daysAgo });
+      const inputs = createSampleInputs(product, { createdAt, daysAgo });
       return createSampleEntry(random, {
         productName: product.name,
         createdAt,

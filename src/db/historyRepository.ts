@@ -10,7 +10,7 @@ import type { Database, Session } from './database';
 import {
   buildEntryIdQuery,
   ENTRY_COUNT,
-  isNewestInGroup,
+  isEndOfGroup,
   matchesFilter,
   selectEntries,
 } from './historySql';
@@ -93,7 +93,7 @@ export async function countHistory(
 
 /** Returns every source that has a calculation, deleted or not, with its newest snapshot. */
 export async function listHistorySources(database: Database): Promise<FeeSource[]> {
-  const where = isNewestInGroup(isNotDeleted(calculations), sql`source_id`);
+  const where = isEndOfGroup('newest', isNotDeleted(calculations), sql`source_id`);
   const records = await database.read((session) => selectCalculations(session, { where }));
   return records.map(({ sourceId, sourceSnapshot }) => ({
     id: sourceId,

@@ -26,12 +26,13 @@ export function matchesFilter({ searchText, source, range }: HistoryFilter): SQL
   );
 }
 
-/** Matches the newest row of each `groupBy` group among the rows that satisfy `where`. */
-export function isNewestInGroup(where: SQL | undefined, groupBy: SQL): SQL {
-  // With max(), SQLite takes the other columns from the row that has the maximum.
+/** Matches the oldest or newest row of each `groupBy` group among the rows that satisfy `where`. */
+export function isEndOfGroup(end: 'oldest' | 'newest', where: SQL | undefined, groupBy: SQL): SQL {
+  // Beside min() or max(), SQLite takes the other columns from the row that has that value.
+  const endTime = end === 'oldest' ? sql`min(created_at)` : sql`max(created_at)`;
   return sql`rowid in (
     select row_id from (
-      select rowid as row_id, max(created_at) from ${calculations}
+      select rowid as row_id, ${endTime} from ${calculations}
       where ${where}
       group by ${groupBy}))`;
 }

@@ -1,4 +1,4 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import { foldText } from '@/logic/foldText';
 import type { HistoryEntry } from '@/logic/history/historyEntry';
@@ -7,7 +7,7 @@ import { listPriceTrends, type PriceTrend } from '@/logic/history/priceTrend';
 
 import { selectCalculations } from './calculationRows';
 import type { Database, Session } from './database';
-import { buildEntryIdQuery, ENTRY_COUNT, isNewestInGroup, selectEntries } from './historySql';
+import { buildEntryIdQuery, ENTRY_COUNT, isEndOfGroup, selectEntries } from './historySql';
 import { getEditStamp, isNotDeleted } from './recordSql';
 import { calculations } from './schema';
 
@@ -18,7 +18,7 @@ export interface ProductOverview {
   trends: PriceTrend[];
 }
 
-/** A longer history is charted as the newest calculation per source in each of the periods. */
+/** A longer history is charted from a sample: one calculation per source and period. */
 const MAX_UNSAMPLED_ROW_COUNT = 200;
 const SAMPLED_PERIOD_COUNT = 60;
 
@@ -42,11 +42,13 @@ export function listProductEntries(
   return database.read((session) => selectProductEntries(session, productKey, page));
 }
 
-function isInSample(productKey: string, durationMs: number): SQL {
+function isInSample(productKey: string, durationMs: number): SQL | undefined {
   const periodMs = Math.ceil((durationMs + 1) / SAMPLED_PERIOD_COUNT);
-  return isNewestInGroup(
-    isOfProduct(productKey),
-    sql`currency, source_id, cast(created_at / ${periodMs} as integer)`,
+  const series = sql`currency, source_id`;
+  const seriesAndPeriod = sql`${series}, cast(created_at / ${periodMs} as integer)`;
+  return or(
+    isEndOfGroup('oldest', isOfProduct(productKey), series),
+    isEndOfGroup('newest', isOfProduct(productKey), seriesAndPeriod),
   );
 }
 

@@ -66,6 +66,7 @@ function listChanges(step: ProfitStep, localizer: Localizer): TextChange[] {
         ...listChargeChanges(step, localizer),
       ];
     case 'price':
+    case 'repricing':
       return [compareSides(formatPrice)];
     case 'target':
       return [

@@ -2,7 +2,8 @@ import { createQuote } from '../pricing/quote';
 import { getSavedBreakdown } from '../pricing/savedCalculation';
 import type { Calculation } from '../records/calculation';
 
-export type ChangeCause = 'goods' | 'otherCosts' | 'fees' | 'price' | 'target';
+/** "repricing" is the part of a price change that keeping the earlier target would have needed. */
+type ChangeCause = 'goods' | 'otherCosts' | 'fees' | 'price' | 'repricing' | 'target';
 
 /** One change applied on top of the previous steps. */
 export interface ProfitStep {
@@ -27,7 +28,7 @@ function pickFields(calculation: Calculation, cause: keyof typeof CAUSE_FIELDS) 
 /** Returns the price that `later` would have had with the target of `earlier`. */
 function getPriceAtEarlierTarget(earlier: Calculation, later: Calculation): number {
   // A typed price does not follow from the target.
-  if (later.manualPrice !== null) return later.resultPrice;
+  if (later.resultPrice !== later.suggestedPrice) return later.resultPrice;
   const quote = createQuote(later.sourceSnapshot, { ...later, target: earlier.target });
   return quote.status === 'priced' ? quote.breakdown.price : earlier.resultPrice;
 }
@@ -37,11 +38,12 @@ function getPriceAtEarlierTarget(earlier: Calculation, later: Calculation): numb
  * the difference in profit exactly. Omits steps that change no profit. Requires one currency.
  */
 export function listProfitSteps(earlier: Calculation, later: Calculation): ProfitStep[] {
+  const resultPrice = getPriceAtEarlierTarget(earlier, later);
   const changes: [ChangeCause, Partial<Calculation>][] = [
     ['goods', pickFields(later, 'goods')],
     ['otherCosts', pickFields(later, 'otherCosts')],
     ['fees', pickFields(later, 'fees')],
-    ['price', { resultPrice: getPriceAtEarlierTarget(earlier, later) }],
+    [resultPrice === later.resultPrice ? 'price' : 'repricing', { resultPrice }],
     ['target', pickFields(later, 'target')],
   ];
 

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@/components/ads/AdBanner';
 import { ActionTiles } from '@/components/controls/ActionTiles';
+import { Touchable } from '@/components/controls/Touchable';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { PagedList } from '@/components/history/PagedList';
 import { useEntryActions } from '@/components/history/useEntryActions';
+import { Row } from '@/components/layout/Stack';
+import { Text } from '@/components/text/Text';
 import type { HistoryProduct } from '@/db/historyRepository';
 import { isFilterActive, type HistoryFilter } from '@/logic/history/historyFilter';
 import { useLocalizer } from '@/state/appContext';
@@ -50,6 +53,8 @@ function CatalogTools({ isHidden }: { isHidden: boolean }) {
 export function ProductList({ query, listedFilter, onClearFilter }: ProductListProps) {
   const { t } = useLocalizer();
   const { entryActions, entrySheets } = useEntryActions();
+  const isFiltered = isFilterActive(listedFilter);
+  const hasMatches = query.data?.items.length !== 0;
   return (
     <>
       <PagedList
@@ -60,9 +65,18 @@ export function ProductList({ query, listedFilter, onClearFilter }: ProductListP
         renderItem={({ item }) => <ProductCard product={item} entryActions={entryActions} />}
         ListHeaderComponent={
           <View style={styles.tools}>
-            <CatalogTools isHidden={isFilterActive(listedFilter)} />
+            <CatalogTools isHidden={isFiltered} />
             <AdBanner placement="history" />
-            <MatchCount filter={listedFilter} />
+            <Row justify="space-between" isWrapping>
+              <MatchCount filter={listedFilter} />
+              {isFiltered && hasMatches && (
+                <Touchable onPress={() => onClearFilter()} style={styles.clearButton}>
+                  <Text variant="footnote" tone="blue" isStrong>
+                    {t('history.clearFilters')}
+                  </Text>
+                </Touchable>
+              )}
+            </Row>
           </View>
         }
         ListEmptyComponent={
@@ -70,7 +84,7 @@ export function ProductList({ query, listedFilter, onClearFilter }: ProductListP
             icon="search-outline"
             title={t('history.noMatch.title')}
             message={t('history.noMatch.message')}
-            action={{ label: t('history.noMatch.action'), onPress: onClearFilter }}
+            action={{ label: t('history.clearFilters'), onPress: onClearFilter }}
           />
         }
       />
@@ -79,4 +93,12 @@ export function ProductList({ query, listedFilter, onClearFilter }: ProductListP
   );
 }
 
-const styles = StyleSheet.create({ tools: { gap: spacing.md }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  tools: { gap: spacing.md },
+  hidden: { display: 'none' },
+  clearButton: {
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+});

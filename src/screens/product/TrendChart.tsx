@@ -1,14 +1,13 @@
 import { LineChart } from '@/components/charts/LineChart';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/text/Text';
+import { createMarginAxis, createPriceAxis } from '@/i18n/trendAxes';
 import type { Axis } from '@/logic/chartScale';
 import type { TrendSeries } from '@/logic/history/priceTrend';
 import { CURRENCY_SYMBOLS, type Currency } from '@/logic/money/currency';
 import { toBasisPoints } from '@/logic/money/integerMath';
 import type { Calculation } from '@/logic/records/calculation';
 import { useLocalizer } from '@/state/appContext';
-
-import { createMarginAxis, createPriceAxis } from './trendAxes';
 
 export interface StyledSeries extends TrendSeries {
   name: string;
@@ -53,7 +52,9 @@ export function TrendChart({ metric, series, dateAxis, currency }: TrendChartPro
     })),
   }));
   const markers = lines.flatMap(({ points, color }) =>
-    points.slice(points.length > MAX_MARKER_COUNT ? -1 : 0).map((point) => ({ ...point, color })),
+    points
+      .slice(points.length > MAX_MARKER_COUNT ? -1 : 0)
+      .map((point) => ({ ...point, color, radius: point === points.at(-1) ? 6 : 4 })),
   );
   const values = lines.flatMap(({ points }) => points.map(({ y }) => y));
 

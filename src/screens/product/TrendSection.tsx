@@ -7,6 +7,7 @@ import { Card, Separator } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { describeDateRange } from '@/i18n/describeDateRange';
 import { getSourceName } from '@/i18n/describePricing';
+import { createDateAxis } from '@/i18n/trendAxes';
 import { toLocalDay } from '@/logic/dateRange';
 import type { PriceTrend } from '@/logic/history/priceTrend';
 import type { SaleCurrency } from '@/logic/money/currency';
@@ -15,7 +16,6 @@ import { spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 import { SeriesRow } from './SeriesRow';
-import { createDateAxis } from './trendAxes';
 import { TrendChart } from './TrendChart';
 
 function TrendCard({ trend: { currency, period, series } }: { trend: PriceTrend }) {

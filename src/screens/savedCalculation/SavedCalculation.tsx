@@ -25,7 +25,7 @@ function InputsCard({ calculation }: { calculation: Calculation }) {
   const { createdAt, currency, target, suggestedPrice, resultPrice, weightGrams } = calculation;
   return (
     <Card>
-      <ValueRow label={t('compare.savedOn')} value={formatDate(createdAt, 'PPp')} />
+      <ValueRow label={t('product.saved.date')} value={formatDate(createdAt, 'PPp')} />
       <ValueRow label={t('pricing.target')} value={describeTarget(target, currency, localizer)} />
       {suggestedPrice !== null && suggestedPrice !== resultPrice && (
         <ValueRow

@@ -6,7 +6,7 @@ import { ProportionBar } from '@/components/pricing/ProportionBar';
 import { SourceBadge } from '@/components/pricing/SourceBadge';
 import { FittedAmount } from '@/components/text/FittedAmount';
 import { Text } from '@/components/text/Text';
-import { getSourceName } from '@/i18n/describePricing';
+import { describeTarget, getSourceName } from '@/i18n/describePricing';
 import { getSavedBreakdown } from '@/logic/pricing/savedCalculation';
 import type { Calculation } from '@/logic/records/calculation';
 import { useLocalizer } from '@/state/appContext';
@@ -27,15 +27,17 @@ export function SideCard({ calculation }: { calculation: Calculation }) {
             <Text isStrong>{getSourceName(sourceSnapshot, localizer)}</Text>
           </Column>
         </Row>
-      </View>
-      <View>
         <Text variant="footnote" tone="secondary">
           {formatDate(createdAt)}
+          {'\n'}
+          {resultPrice === calculation.suggestedPrice
+            ? describeTarget(calculation.target, currency, localizer)
+            : t('pricing.yourPrice')}
         </Text>
-        <FittedAmount variant="largeTitle" tone="blue">
-          {formatMoney(resultPrice, currency)}
-        </FittedAmount>
       </View>
+      <FittedAmount variant="largeTitle" tone="blue">
+        {formatMoney(resultPrice, currency)}
+      </FittedAmount>
       <ProportionBar isSlim shares={getSavedBreakdown(calculation)} />
       <View>
         <Text variant="footnote" tone="secondary">
@@ -52,5 +54,5 @@ export function SideCard({ calculation }: { calculation: Calculation }) {
 const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.sm, borderRadius: radius.card, padding: spacing.md },
   // Absorbs the height of a longer name on the other side, so that the amounts stay level.
-  heading: { flexGrow: 1 },
+  heading: { flexGrow: 1, gap: spacing.sm },
 });

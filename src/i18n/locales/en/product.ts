@@ -33,6 +33,7 @@ export const product = {
     title: 'Saved calculation',
     feesTitle: 'Fees used then',
     feesNote: 'Changing or deleting these fees never changes this calculation.',
+    date: 'Saved on',
   },
   sideBySide: {
     title: 'Side by side',
@@ -51,7 +52,8 @@ export const product = {
       otherCosts: 'Other costs',
       fees: 'Fees',
       price: 'New price',
-      target: 'Target',
+      target: 'New target',
+      repricing: 'Price to keep the old target',
     },
   },
   rerun: {

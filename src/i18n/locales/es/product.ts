@@ -36,6 +36,7 @@ export const product: typeof english = {
     title: 'Cálculo guardado',
     feesTitle: 'Tarifas usadas entonces',
     feesNote: 'Cambiar o eliminar estas tarifas nunca cambia este cálculo.',
+    date: 'Guardado el',
   },
   sideBySide: {
     title: 'Lado a lado',
@@ -54,7 +55,8 @@ export const product: typeof english = {
       otherCosts: 'Otros costos',
       fees: 'Tarifas',
       price: 'Nuevo precio',
-      target: 'Meta',
+      target: 'Nueva meta',
+      repricing: 'Precio para mantener la meta anterior',
     },
   },
   rerun: {

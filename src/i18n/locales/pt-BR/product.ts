@@ -35,6 +35,7 @@ export const product: typeof english = {
     title: 'Cálculo salvo',
     feesTitle: 'Taxas usadas na época',
     feesNote: 'Alterar ou excluir essas taxas nunca muda este cálculo.',
+    date: 'Salvo em',
   },
   sideBySide: {
     title: 'Lado a lado',
@@ -53,7 +54,8 @@ export const product: typeof english = {
       otherCosts: 'Outros custos',
       fees: 'Taxas',
       price: 'Novo preço',
-      target: 'Meta',
+      target: 'Nova meta',
+      repricing: 'Preço para manter a meta antiga',
     },
   },
   rerun: {

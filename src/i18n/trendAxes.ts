@@ -1,7 +1,8 @@
-import type { Localizer } from '@/i18n/localizer';
-import { createMoneyAxis } from '@/i18n/moneyAxis';
 import type { Axis, Interval } from '@/logic/chartScale';
 import { createTimeAxis } from '@/logic/history/timeAxis';
+
+import type { Localizer } from './localizer';
+import { createMoneyAxis } from './moneyAxis';
 
 const MAX_INTERVAL_COUNT = 4;
 /** Keeps a single point or a flat line off the edges of the plot. */
