@@ -53,6 +53,7 @@ export function InputBox({
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
+          inputProps.multiline && styles.multiline,
           isNumeric && styles.numeric,
           isNumeric && inputProps.value !== '' && styles.filled,
           { color: palette.text.primary },
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  multiline: { minHeight: 120, maxHeight: 200, paddingVertical: spacing.sm },
   numeric: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   filled: { fontWeight: '600' },
 });
