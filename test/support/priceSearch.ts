@@ -15,6 +15,7 @@ function findBand(fees, price) {
   );
   const columnIndex = fees.shipping?.priceFrom.findLastIndex((priceFrom) => priceFrom <= price);
   return {
+    key: `${feeBand?.minPrice}:${columnIndex}`,
     isCovered: !feeBand || getDistance(feeBand) === 0,
     commissionPct: feeBand?.commissionPct ?? fees.commissionPct,
     fixedFee: feeBand?.fixedFee ?? fees.fixedFee,
@@ -70,9 +71,13 @@ export function searchPrice(fees, inputs, maxPrice) {
     }
     return null;
   }
+  // A band has one solution, even if profit falls again where its low-price cap ends.
+  const solvedBandKeys = new Set();
   function isOwnBandSolution(price) {
     const band = findBand(fees, price);
-    return band.isCovered && !reachesTarget(fees, band, inputs, price - 1);
+    if (!band.isCovered || solvedBandKeys.has(band.key)) return false;
+    solvedBandKeys.add(band.key);
+    return !reachesTarget(fees, band, inputs, price - 1);
   }
   function hasAcceptableProfit(price) {
     const lines = listLines(fees, findBand(fees, price), inputs, price);
