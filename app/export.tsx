@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/root/NotFoundScreen';
+export { ExportScreen as default } from '@/screens/export/ExportScreen';

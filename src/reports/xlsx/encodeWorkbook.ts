@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { utils, write, type WorkSheet } from 'xlsx';
+import { utils, writeXLSX, type WorkSheet } from 'xlsx';
 
 import { sliceProgress, type ReportProgress } from '../progress';
 
@@ -57,7 +57,8 @@ function writeUncompressedArchive(sheets: readonly Sheet[]): Uint8Array {
   workbook.Props = { Author: 'Sobra' };
   for (const sheet of sheets) utils.book_append_sheet(workbook, createWorksheet(sheet), sheet.name);
   // Numbers on iOS needs the shared string table that `bookSST` adds.
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
+  // "buffer" is a Uint8Array on every runtime. "array" goes through a string, at ten times the memory.
+  return writeXLSX(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true });
 }
 
 export async function encodeWorkbook(

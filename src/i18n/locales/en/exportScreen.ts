@@ -1,1 +1,56 @@
-export const exportScreen = {};
+export const exportScreen = {
+  scope: 'What to export',
+  scopes: {
+    period: 'Period',
+    product: 'Product',
+    comparison: 'Comparison',
+    calculation: 'Calculation',
+  },
+  savedAt: 'Saved on {{time}}',
+  choose: {
+    product: 'Choose a product',
+    comparison: 'Choose a comparison',
+    calculation: 'Choose a calculation',
+  },
+  noResults: 'Nothing found in your history.',
+  resultLimit: 'These are the {{max}} most recent. Search to find others.',
+  format: 'Format',
+  formats: {
+    pdf: 'PDF',
+    xlsx: 'Excel',
+  },
+  contents: {
+    workbook:
+      'One row per calculation with its full breakdown, plus latest prices, comparisons and fees.',
+    calculation: 'One A4 page with the price, its breakdown and the fees used.',
+    comparison: 'The ranking of the platforms, with their breakdowns side by side.',
+    product: 'Price and margin charts, followed by the product’s history.',
+    period: 'A summary by platform, followed by every calculation.',
+  },
+  preview: 'Preview',
+  moreRows_one: 'The file has {{count, integer}} more calculation.',
+  moreRows_other: 'The file has {{count, integer}} more calculations.',
+  nothing: 'Nothing to export',
+  noHistory: {
+    title: 'No saved calculations',
+    message: 'Reports are made from the prices you save.',
+    action: 'Price a product',
+  },
+  noMatch: {
+    title: 'No calculations here',
+    message: 'Nothing saved matches what you chose.',
+    action: 'Use all dates',
+  },
+  limitTitle: 'This takes {{partCount}} files',
+  limit:
+    'One {{format}} file holds up to {{max, integer}} calculations. Export the parts one at a time, newest first.',
+  file: 'File',
+  partRows: 'Calculations {{first, integer}} to {{last, integer}}',
+  partCount: '{{partRowCount, integer}} of {{rowCount, integer}} calculations',
+  exportPart: 'Export part {{partNumber}} of {{partCount}}',
+  building: 'Creating the file…',
+  created: 'File created.',
+  partCreated: 'Part {{partNumber}} of {{partCount}} created.',
+  failedTitle: 'Could not create the file',
+  failed: 'Check that the device has free space, then try again.',
+};
