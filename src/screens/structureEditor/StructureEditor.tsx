@@ -27,7 +27,7 @@ import { StarterList } from './StarterList';
 import { usePreview } from './usePreview';
 import { useStructureForm } from './useStructureForm';
 
-const HELP_TOPICS = ['marginVsMarkup'] as const;
+const HELP_TOPICS = ['costLines', 'marginVsMarkup'] as const;
 
 interface StructureEditorProps {
   /** Null starts a new structure. */

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { RowGroup } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
+import { HelpButton } from '@/components/sheets/HelpButton';
 import type { StarterId } from '@/logic/structures/starters';
 import { useLocalizer } from '@/state/appContext';
 import { useStructures } from '@/state/useFeeSources';
@@ -14,6 +15,8 @@ import { StarterList } from '../structureEditor/StarterList';
 import { getNewStructureHref } from '../structureEditor/structureRoutes';
 
 import { StructureItem } from './StructureItem';
+
+const HELP_TOPICS = ['costLines'] as const;
 
 function openNewStructure(starterId?: StarterId) {
   router.push(getNewStructureHref(starterId));
@@ -27,7 +30,7 @@ export function StructureList() {
   const hiddenCount = allStructures.length - structures.length;
 
   return (
-    <Screen isTab title={t('common.tabs.structures')}>
+    <Screen isTab title={t('common.tabs.structures')} actions={<HelpButton topics={HELP_TOPICS} />}>
       {structures.length === 0 ? (
         <EmptyState
           icon="layers-outline"
