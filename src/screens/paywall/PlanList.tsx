@@ -1,28 +1,23 @@
 import { View } from 'react-native';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
 import { LoadingState } from '@/components/feedback/QueryStates';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/text/Text';
-import { getYearlySavingPct, type Plan } from '@/logic/premium/plans';
+import { getYearlySavingPct, type Plan, type StoreProduct } from '@/logic/premium/plans';
 import { useLocalizer, useServices } from '@/state/appContext';
 
 import { PlanOption } from './PlanOption';
-import type { StoreProducts } from './useStoreProducts';
 
-interface PlanListProps extends StoreProducts {
+interface PlanListProps {
+  products: StoreProduct[];
+  isLoading: boolean;
   selectedPlan: Plan | undefined;
   onSelect: (plan: Plan) => void;
 }
 
-export function PlanList({
-  products,
-  isLoading,
-  reloadProducts,
-  selectedPlan,
-  onSelect,
-}: PlanListProps) {
+export function PlanList({ products, isLoading, selectedPlan, onSelect }: PlanListProps) {
   const { t } = useLocalizer();
   const { storeName } = useServices().billing;
 
@@ -38,14 +33,12 @@ export function PlanList({
   }
   if (products.length === 0) {
     return (
-      <Card>
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('premium.unavailable.title')}
-          message={t('premium.unavailable.message', { storeName })}
-          action={{ label: t('common.retry'), onPress: reloadProducts }}
-        />
-      </Card>
+      <Notice
+        accent="orange"
+        icon="cloud-offline"
+        title={t('premium.unavailable.title')}
+        message={t('premium.unavailable.message', { storeName })}
+      />
     );
   }
   return (

@@ -20,10 +20,9 @@ import { useStoreProducts } from './useStoreProducts';
 export function PlanOffer() {
   const { t } = useLocalizer();
   const { billing, backendUrl } = useServices();
-  const storeProducts = useStoreProducts();
+  const { products, isLoading, reloadProducts } = useStoreProducts();
   const { status, startPurchase, startRestore } = useCheckout();
   const [chosenPlan, setChosenPlan] = useState<Plan | null>(null);
-  const { products } = storeProducts;
   const product = products.find(({ plan }) => plan === chosenPlan) ?? products[0];
 
   return (
@@ -32,12 +31,16 @@ export function PlanOffer() {
       footer={
         <>
           <CheckoutNotice status={status} />
-          <Button
-            label={t(product?.plan === 'lifetime' ? 'premium.buyLifetime' : 'premium.subscribe')}
-            isDisabled={!product}
-            isBusy={status === 'purchasing' || status === 'restoring' || status === 'unlocked'}
-            onPress={() => product && startPurchase(product.plan)}
-          />
+          {product || isLoading ? (
+            <Button
+              label={t(product?.plan === 'lifetime' ? 'premium.buyLifetime' : 'premium.subscribe')}
+              isDisabled={!product}
+              isBusy={status === 'purchasing' || status === 'restoring' || status === 'unlocked'}
+              onPress={() => product && startPurchase(product.plan)}
+            />
+          ) : (
+            <Button label={t('common.retry')} onPress={reloadProducts} />
+          )}
           {product && (
             <Text variant="footnote" tone="secondary" align="center">
               {t(`premium.plans.${product.plan}.terms`, { price: product.displayPrice })}
@@ -47,7 +50,12 @@ export function PlanOffer() {
       }
     >
       <PaywallHero headline={t('premium.headline')} />
-      <PlanList {...storeProducts} selectedPlan={product?.plan} onSelect={setChosenPlan} />
+      <PlanList
+        products={products}
+        isLoading={isLoading}
+        selectedPlan={product?.plan}
+        onSelect={setChosenPlan}
+      />
       <Section footnote={t('premium.renewalTerms', { storeName: billing.storeName })}>
         <RowGroup>
           <ListRow icon="refresh-outline" title={t('premium.restore')} onPress={startRestore} />

@@ -2,10 +2,8 @@ import { useRef, useState } from 'react';
 
 import { playSuccessHaptic } from '@/components/feedback/haptics';
 import type { Plan } from '@/logic/premium/plans';
-import { useLocalizer } from '@/state/appContext';
 import type { BillingOutcome } from '@/state/premium/premiumController';
 import { usePremiumController } from '@/state/premium/PremiumProvider';
-import { showToast } from '@/state/toastStore';
 
 export type CheckoutStatus = BillingOutcome | 'idle' | 'purchasing' | 'restoring';
 
@@ -17,7 +15,6 @@ interface Checkout {
 
 /** Runs one store request at a time. */
 export function useCheckout(): Checkout {
-  const { t } = useLocalizer();
   const controller = usePremiumController();
   const [status, setStatus] = useState<CheckoutStatus>('idle');
   // State alone would let through a second tap that arrives before the next render.
@@ -30,9 +27,7 @@ export function useCheckout(): Checkout {
     const outcome = await request();
     isBusyRef.current = false;
     setStatus(outcome);
-    if (outcome !== 'unlocked') return;
-    playSuccessHaptic();
-    showToast({ message: t('premium.welcome') });
+    if (outcome === 'unlocked') playSuccessHaptic();
   }
 
   return {

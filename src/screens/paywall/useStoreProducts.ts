@@ -4,7 +4,7 @@ import type { StoreProduct } from '@/logic/premium/plans';
 import { reportError } from '@/services/crashReporter';
 import { useServices } from '@/state/appContext';
 
-export interface StoreProducts {
+interface StoreProducts {
   /** Empty while loading, and when the store is unavailable. */
   products: StoreProduct[];
   isLoading: boolean;

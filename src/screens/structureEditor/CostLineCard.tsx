@@ -20,8 +20,8 @@ interface CostLineCardProps {
   line: CostLineForm;
   index: number;
   isLast: boolean;
-  /** What the line costs in the preview. Undefined while there is no price. */
-  amount: number | undefined;
+  /** What the line costs in the preview. Zero while there is no price. */
+  amount: number;
   locale: FormLocale;
   isSubmitted: boolean;
   onChange: (changes: Partial<CostLineForm>) => void;
@@ -59,7 +59,7 @@ export function CostLineCard({
         <View style={styles.header}>
           <View style={styles.title}>
             <Text isStrong>{title}</Text>
-            {amount !== undefined && (
+            {amount > 0 && (
               <Text tone="red" isNumeric>
                 {formatMoney(amount, locale.currency)}
               </Text>

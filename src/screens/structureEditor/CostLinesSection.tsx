@@ -66,7 +66,7 @@ export function CostLinesSection({
           line={line}
           index={index}
           isLast={index === lines.length - 1}
-          amount={pricedLines?.[index]?.amount}
+          amount={pricedLines?.[index]?.amount ?? 0}
           locale={locale}
           isSubmitted={isSubmitted}
           onChange={(changes) =>

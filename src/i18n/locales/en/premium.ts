@@ -51,7 +51,7 @@ export const premium = {
       'Your purchase is safe, but this device could not save it. Free some space, then tap Restore purchases.',
   },
   welcome: 'Welcome to Premium.',
-  activeHeadline: 'Everything is unlocked. Thank you!',
+  activeHeadline: 'Premium is on. Happy selling!',
   activeDetail: 'Works on every device that uses your {{storeName}} account.',
   ads: {
     tag: 'Ad',

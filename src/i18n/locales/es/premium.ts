@@ -53,7 +53,7 @@ export const premium: typeof english = {
       'Tu compra está a salvo, pero no se guardó en este dispositivo. Libera espacio y toca Restaurar compras.',
   },
   welcome: 'Te damos la bienvenida a Premium.',
-  activeHeadline: 'Todo desbloqueado. ¡Buenas ventas!',
+  activeHeadline: 'Premium activo. ¡Buenas ventas!',
   activeDetail: 'Vale en todo dispositivo con tu cuenta de {{storeName}}.',
   ads: {
     tag: 'Anuncio',

@@ -50,9 +50,9 @@ export const structures: typeof english = {
     advertising: 'Publicidad',
   },
   kinds: {
-    fixed: 'Monto fijo',
-    pctOfPrice: '% del precio',
-    pctOfCost: '% del costo',
+    fixed: 'Fijo',
+    pctOfPrice: '% precio',
+    pctOfCost: '% costo',
   },
   editor: {
     editTitle: 'Editar estructura',

@@ -53,7 +53,7 @@ export const premium: typeof english = {
       'Sua compra está garantida, mas não foi salva neste aparelho. Libere espaço e toque em Restaurar compras.',
   },
   welcome: 'Boas-vindas ao Premium.',
-  activeHeadline: 'Está tudo liberado. Boas vendas!',
+  activeHeadline: 'Premium ativo. Boas vendas!',
   activeDetail: 'Vale em todo aparelho com a sua conta {{storeName}}.',
   ads: {
     tag: 'Anúncio',
