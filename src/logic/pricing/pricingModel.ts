@@ -21,7 +21,7 @@ export interface PricingModel {
   step: number;
   saleCharges: Charge[];
   /** Ascending and contiguous, from `step` to Infinity. */
-  segments: Segment[];
+  segments: readonly Segment[];
 }
 
 function splitBand(band: PriceBand, rules: readonly ChargeRule[], step: number): Segment[] {
@@ -51,19 +51,37 @@ function listRules(
   }
 }
 
+/** Snapshots are immutable, so all products in one shipping row of a source share their segments. */
+const segmentCache = new WeakMap<SourceSnapshot, Map<string, Segment[]>>();
+
+function getSegments(
+  source: SourceSnapshot,
+  shippingFees: readonly number[],
+  step: number,
+): Segment[] {
+  const segmentsByKey = segmentCache.get(source) ?? new Map<string, Segment[]>();
+  const key = `${step}:${shippingFees.join()}`;
+  const cachedSegments = segmentsByKey.get(key);
+  if (cachedSegments) return cachedSegments;
+
+  const bands = listPriceBands(source.type === 'platform' ? source.fees : { feeBands: [] }, step);
+  const segments = bands.flatMap((band) =>
+    splitBand(band, listRules(source, band, shippingFees), step),
+  );
+  segmentCache.set(source, segmentsByKey.set(key, segments));
+  return segments;
+}
+
 export function createPricingModel(
   source: SourceSnapshot,
   inputs: SaleInputs,
 ): Result<PricingModel, WeightProblem> {
-  const fees = source.type === 'platform' ? source.fees : { feeBands: [], shipping: undefined };
-  const shippingFees = findShippingFees(fees.shipping, inputs.weightGrams);
+  const shippingTable = source.type === 'platform' ? source.fees.shipping : undefined;
+  const shippingFees = findShippingFees(shippingTable, inputs.weightGrams);
   if (!shippingFees.ok) return shippingFees;
 
   const step = getAmountStep(inputs.currency);
-  const segments: Segment[] = [];
-  for (const band of listPriceBands(fees, step)) {
-    segments.push(...splitBand(band, listRules(source, band, shippingFees.value), step));
-  }
+  const segments = getSegments(source, shippingFees.value, step);
   return createSuccess({ inputs, step, saleCharges: listSaleCharges(inputs), segments });
 }
 
