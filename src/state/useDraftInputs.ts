@@ -7,15 +7,23 @@ import type { Result } from '@/logic/result';
 
 import { useLocalizer } from './appContext';
 import { useDraft, useDraftProperty } from './draftStore';
+import { useIsPremium } from './premium/useIsPremium';
 import { useExchangeRate } from './useExchangeRate';
 import { useFeeSources } from './useFeeSources';
 import { useNow } from './useNow';
 import { useSettings } from './useSettings';
 
-function resolveSource(choice: SourceChoice, sources: readonly FeeSource[]): FeeSource {
+function resolveSource(
+  choice: SourceChoice,
+  sources: readonly FeeSource[],
+  isPremium: boolean,
+): FeeSource {
   const defaultSource = sources[0] ?? NO_PLATFORM_SOURCE;
   if (choice.type === 'firstProfile') return defaultSource;
-  if (choice.type === 'snapshot') return choice.source;
+  if (choice.type === 'snapshot') {
+    const isLocked = choice.source.snapshot.type === 'custom' && !isPremium;
+    return isLocked ? defaultSource : choice.source;
+  }
   if (choice.id === null) return NO_PLATFORM_SOURCE;
   return sources.find((source) => source.id === choice.id) ?? defaultSource;
 }
@@ -24,7 +32,8 @@ function resolveSource(choice: SourceChoice, sources: readonly FeeSource[]): Fee
 export function useDraftSource(): FeeSource {
   const [sourceChoice] = useDraftProperty('sourceChoice');
   const sources = useFeeSources();
-  return resolveSource(sourceChoice, sources);
+  const isPremium = useIsPremium();
+  return resolveSource(sourceChoice, sources, isPremium);
 }
 
 /** The calculator's draft, parsed with the current settings and exchange rate. */

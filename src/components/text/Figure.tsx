@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 
@@ -10,7 +10,7 @@ interface FigureProps extends Pick<TextProps, 'tone' | 'align' | 'variant' | 'te
 /** A number with a small label above it. */
 export function Figure({ label, value, ...valueProps }: FigureProps) {
   return (
-    <View accessible>
+    <View accessible style={styles.figure}>
       <Text variant="footnote" tone="secondary" align={valueProps.align}>
         {label}
       </Text>
@@ -20,3 +20,8 @@ export function Figure({ label, value, ...valueProps }: FigureProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // In a row, figures share the spare width, so one that wraps keeps its alignment.
+  figure: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -43,7 +43,7 @@ export function ComparisonResults({
 
   return (
     <>
-      <VerdictNotice comparison={comparison} verdict={verdict} currency={currency} />
+      <VerdictNotice sharedPrice={sharedPrice} verdict={verdict} currency={currency} />
       <Section footnote={footnote}>
         {rows.map((row) => {
           const { source, quote } = row;

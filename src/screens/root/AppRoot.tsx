@@ -11,6 +11,7 @@ import { PaletteContext } from '@/theme/usePalette';
 
 import { AppProviders } from './AppProviders';
 import { StartupErrorScreen } from './ErrorScreens';
+import { RootErrorBoundary } from './RootErrorBoundary';
 
 interface AppRootProps extends PropsWithChildren {
   services: Services;
@@ -36,7 +37,9 @@ export function AppRoot({ services, initialStartup, children }: AppRootProps) {
       <PaletteContext value={colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE}>
         <StatusBar style="auto" />
         {startup.ok ? (
-          <AppProviders {...startup.value}>{children}</AppProviders>
+          <RootErrorBoundary crashReporter={services.crashReporter}>
+            <AppProviders {...startup.value}>{children}</AppProviders>
+          </RootErrorBoundary>
         ) : (
           <StartupErrorScreen
             failure={startup.error}
