@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { AccountClient } from '@/account/accountClient';
+import type { AccountClient, RemoteAccount } from '@/account/accountClient';
 import type { AccountStatus } from '@/account/status';
 import { ACCOUNT_VALUE, type Account } from '@/db/accountRepository';
 import { countUnsentRecords } from '@/db/localDataRepository';
@@ -14,6 +14,13 @@ export const AccountClientContext = createContext<AccountClient | null>(null);
 
 export function useAccountClient(): AccountClient {
   return useRequiredContext(AccountClientContext);
+}
+
+/** For components that are rendered only in a build with a backend address. */
+export function useRemoteAccount(): RemoteAccount {
+  const { remote } = useAccountClient();
+  if (!remote) throw new Error('useRemoteAccount requires services.backend');
+  return remote;
 }
 
 /** The owner of this device's records, signed in or not. */
