@@ -2,7 +2,7 @@ import { reportError, type CrashReporter } from '@/services/crashReporter';
 
 import type { BackendContext } from './context';
 import { eraseDevice } from './deletion';
-import { expireSession, selectSignedInAccount } from './session';
+import { expireSession, loadSignedInAccount } from './session';
 import type { AccountStatus, AccountStatusStore } from './status';
 import { syncRecords, type SyncFailure } from './sync';
 
@@ -29,6 +29,8 @@ async function handleFailure(
 async function runDeletion(context: BackendContext, token: string): Promise<StatusUpdate> {
   const result = await context.backend.deleteAccount(token);
   if (!result.ok) return handleFailure(context, token, result.error.code);
+  // The seller can clear the device and sign in to another account before the reply arrives.
+  if ((await loadSignedInAccount(context))?.token !== token) return {};
   await eraseDevice(context);
   return { deletionOutcome: 'accountDeleted' };
 }
@@ -39,8 +41,7 @@ async function runSync(context: BackendContext, token: string): Promise<StatusUp
 }
 
 async function runPendingWork(context: BackendContext): Promise<StatusUpdate> {
-  const { database, tokenStore } = context;
-  const current = await database.read((session) => selectSignedInAccount(session, tokenStore));
+  const current = await loadSignedInAccount(context);
   if (!current) return {};
   return current.account.isDeletionPending
     ? runDeletion(context, current.token)

@@ -21,6 +21,10 @@ export async function selectSignedInAccount(
   return stored?.userId === account.userId ? { account, token: stored.token } : null;
 }
 
+export function loadSignedInAccount(context: DeviceContext): Promise<SignedInAccount | null> {
+  return context.database.read((session) => selectSignedInAccount(session, context.tokenStore));
+}
+
 /** Applies a reply in one transaction, or drops it if `token` is no longer the current token. */
 export function writeIfTokenIsCurrent(
   { database, tokenStore }: DeviceContext,

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { InfoRow } from '@/components/controls/ListRow';
 import { Notice } from '@/components/feedback/Notice';
 import { TextField } from '@/components/fields/TextField';
-import { Card, RowGroup } from '@/components/layout/Card';
+import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
-import { Section } from '@/components/layout/Section';
 import { foldText } from '@/logic/foldText';
 import { useAccount, useAccountClient } from '@/state/account/useAccount';
 import { useLocalizer } from '@/state/appContext';
 import { useWriteAction } from '@/state/useWriteAction';
+
+import { DeletionScope } from './DeletionScope';
 
 export function DeletionForm({ onRequested }: { onRequested: () => void }) {
   const { t } = useLocalizer();
@@ -30,13 +30,26 @@ export function DeletionForm({ onRequested }: { onRequested: () => void }) {
     <Screen
       title={t('account.deletion.title')}
       footer={
-        <Button
-          variant="destructive"
-          label={t(isSignedIn ? 'account.deletion.submitAccount' : 'account.deletion.submitDevice')}
-          isDisabled={foldText(typedWord) !== foldText(word)}
-          isBusy={deletion.isRunning}
-          onPress={deletion.run}
-        />
+        <>
+          <Card>
+            <TextField
+              label={t('account.deletion.confirmLabel', { word })}
+              value={typedWord}
+              onChangeText={setTypedWord}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          </Card>
+          <Button
+            variant="destructive"
+            label={t(
+              isSignedIn ? 'account.deletion.submitAccount' : 'account.deletion.submitDevice',
+            )}
+            isDisabled={foldText(typedWord) !== foldText(word)}
+            isBusy={deletion.isRunning}
+            onPress={deletion.run}
+          />
+        </>
       }
     >
       <Notice
@@ -45,42 +58,7 @@ export function DeletionForm({ onRequested }: { onRequested: () => void }) {
         message={t('account.deletion.exportFirst')}
         action={{ label: t('common.export'), onPress: () => router.push('/export') }}
       />
-      <Section
-        title={t('account.deletion.listTitle')}
-        footnote={isSignedIn ? t('account.deletion.otherDevicesNote') : undefined}
-      >
-        <RowGroup>
-          {isSignedIn && (
-            <InfoRow
-              icon="cloud-outline"
-              title={t('account.deletion.accountItem')}
-              subtitle={account.email}
-            />
-          )}
-          <InfoRow
-            icon="phone-portrait-outline"
-            title={t('account.deletion.deviceItem')}
-            subtitle={t('account.deletion.deviceItemDetail')}
-          />
-        </RowGroup>
-      </Section>
-      {remote && !isSignedIn && (
-        <Notice
-          accent="orange"
-          message={t('account.deletion.signedOutNote')}
-          action={{ label: t('account.signIn'), onPress: () => router.push('/sign-in') }}
-        />
-      )}
-      <Notice accent="blue" message={t('account.deletion.subscriptionNote')} />
-      <Card>
-        <TextField
-          label={t('account.deletion.confirmLabel', { word })}
-          value={typedWord}
-          onChangeText={setTypedWord}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </Card>
+      <DeletionScope signedInEmail={isSignedIn ? account.email : null} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
+import { InfoRow } from '@/components/controls/ListRow';
 import { TextField } from '@/components/fields/TextField';
-import { Card } from '@/components/layout/Card';
+import { Card, RowGroup } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { emailSchema } from '@/logic/records/api';
 import { useAccount } from '@/state/account/useAccount';
@@ -10,6 +11,11 @@ import { useLocalizer } from '@/state/appContext';
 
 import { StepHeading } from './StepHeading';
 import { useCodeRequest, type SentCode } from './useCodeRequest';
+
+const BENEFITS = [
+  { key: 'backup', icon: 'cloud-done-outline' },
+  { key: 'devices', icon: 'sync-outline' },
+] as const;
 
 interface EmailStepProps {
   /** Set after "Use another e-mail". */
@@ -71,6 +77,18 @@ export function EmailStep({ previousCode, onSent }: EmailStepProps) {
           error={error}
         />
       </Card>
+      {!isForDeletion && (
+        <RowGroup>
+          {BENEFITS.map(({ key, icon }) => (
+            <InfoRow
+              key={key}
+              icon={icon}
+              title={t(`account.benefits.${key}.title`)}
+              subtitle={t(`account.benefits.${key}.detail`)}
+            />
+          ))}
+        </RowGroup>
+      )}
     </Screen>
   );
 }

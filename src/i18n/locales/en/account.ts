@@ -36,7 +36,7 @@ export const account = {
   },
   email: {
     title: 'Keep your prices safe',
-    message: 'Your platforms and history, backed up and on all your devices.',
+    message: 'Sign in with a code that we send to your e-mail.',
     deletionTitle: 'Confirm that it is you',
     deletionMessage: 'Sign in to finish deleting your account and data.',
     label: 'E-mail',
@@ -88,12 +88,9 @@ export const account = {
     accountItem: 'Your account and its backup',
     deviceItem: 'Your data on this device',
     deviceItemDetail: 'Platforms, structures, history, drafts and Sobra’s copies of exported files',
-    otherDevicesNote:
-      'Your other devices are signed out, and keep their own copy until you delete it there.',
-    signedOutNote:
-      'You are signed out, so only this device is cleared. If you have an account, its copy remains. Sign in first to delete that too.',
-    subscriptionNote:
-      'This does not cancel a Premium subscription. It keeps renewing until you cancel it in your app store.',
+    otherDevicesNote: 'They are signed out, and keep their own copy until you delete it there.',
+    signedOutNote: 'You are signed out, so its copy remains. Sign in first to delete that too.',
+    subscriptionNote: 'If you subscribe, you are charged until you cancel in your app store.',
     word: 'DELETE',
     confirmLabel: 'Type {{word}} to confirm',
     submitAccount: 'Delete account and data',
@@ -118,6 +115,20 @@ export const account = {
       newerAccountKept:
         'The account had already been deleted, and this device was cleared. A newer account with the same e-mail was kept.',
       deviceErased: 'This device was cleared. If you have an account, its copy remains.',
+    },
+    keptTitle: 'What stays',
+    otherDevices: 'Data on your other devices',
+    accountCopy: 'Your account, if you have one',
+    subscription: 'A Premium subscription',
+  },
+  benefits: {
+    backup: {
+      title: 'Automatic backup',
+      detail: 'Platforms, structures and history',
+    },
+    devices: {
+      title: 'The same on every device',
+      detail: 'What you save offline is sent later',
     },
   },
 };

@@ -39,7 +39,7 @@ export const account: typeof english = {
   },
   email: {
     title: 'Tus precios siempre a salvo',
-    message: 'Tus plataformas y tu historial, con respaldo y en todos tus dispositivos.',
+    message: 'Inicia sesión con un código que enviamos a tu correo.',
     deletionTitle: 'Confirma que eres tú',
     deletionMessage: 'Inicia sesión para terminar de eliminar tu cuenta y tus datos.',
     label: 'Correo electrónico',
@@ -92,12 +92,11 @@ export const account: typeof english = {
     deviceItem: 'Tus datos en este dispositivo',
     deviceItemDetail:
       'Plataformas, estructuras, historial, borradores y las copias que Sobra guarda de los archivos exportados',
-    otherDevicesNote:
-      'En tus otros dispositivos se cierra la sesión, y conservan su copia hasta que la elimines en cada uno.',
+    otherDevicesNote: 'Se cierra su sesión y conservan su copia hasta que la elimines en cada uno.',
     signedOutNote:
-      'No has iniciado sesión, así que solo se borra este dispositivo. Si tienes cuenta, su copia permanece. Inicia sesión antes para eliminarla también.',
+      'Su copia permanece en el servidor. Inicia sesión antes para eliminarla también.',
     subscriptionNote:
-      'Esto no cancela una suscripción Premium. Se sigue renovando hasta que la canceles en tu tienda de aplicaciones.',
+      'Si tienes una, se sigue cobrando hasta que la canceles en tu tienda de aplicaciones.',
     word: 'ELIMINAR',
     confirmLabel: 'Escribe {{word}} para confirmar',
     submitAccount: 'Eliminar cuenta y datos',
@@ -122,6 +121,20 @@ export const account: typeof english = {
       newerAccountKept:
         'La cuenta ya se había eliminado y este dispositivo se borró. Se conservó una cuenta más nueva con el mismo correo.',
       deviceErased: 'Este dispositivo se borró. Si tienes cuenta, su copia permanece.',
+    },
+    keptTitle: 'Qué permanece',
+    otherDevices: 'Datos en otros dispositivos',
+    accountCopy: 'Tu cuenta, si tienes una',
+    subscription: 'Suscripción Premium',
+  },
+  benefits: {
+    backup: {
+      title: 'Respaldo automático',
+      detail: 'Plataformas, estructuras e historial',
+    },
+    devices: {
+      title: 'Igual en todos tus dispositivos',
+      detail: 'Lo que guardas sin conexión se envía después',
     },
   },
 };

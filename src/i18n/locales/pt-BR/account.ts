@@ -39,7 +39,7 @@ export const account: typeof english = {
   },
   email: {
     title: 'Seus preços sempre guardados',
-    message: 'Suas plataformas e seu histórico, com backup e em todos os seus aparelhos.',
+    message: 'Entre com um código que enviamos para o seu e-mail.',
     deletionTitle: 'Confirme que é você',
     deletionMessage: 'Entre para concluir a exclusão da sua conta e dos seus dados.',
     label: 'E-mail',
@@ -93,12 +93,10 @@ export const account: typeof english = {
     deviceItem: 'Seus dados neste aparelho',
     deviceItemDetail:
       'Plataformas, estruturas, histórico, rascunhos e as cópias que o Sobra guarda dos arquivos exportados',
-    otherDevicesNote:
-      'Seus outros aparelhos saem da conta e ficam com a cópia deles até você excluir em cada um.',
-    signedOutNote:
-      'Você não está em uma conta, então só este aparelho será limpo. Se você tem conta, a cópia dela continua existindo. Entre antes para excluir também.',
+    otherDevicesNote: 'Eles saem da conta e ficam com a própria cópia até você excluir em cada um.',
+    signedOutNote: 'A cópia dela continua no servidor. Entre na conta antes para excluí-la também.',
     subscriptionNote:
-      'Isso não cancela uma assinatura Premium. Ela continua sendo renovada até você cancelar na loja de aplicativos.',
+      'Se você assina, a cobrança continua até você cancelar na loja de aplicativos.',
     word: 'EXCLUIR',
     confirmLabel: 'Digite {{word}} para confirmar',
     submitAccount: 'Excluir conta e dados',
@@ -123,6 +121,20 @@ export const account: typeof english = {
       newerAccountKept:
         'A conta já tinha sido excluída e este aparelho foi limpo. Uma conta mais nova com o mesmo e-mail foi mantida.',
       deviceErased: 'Este aparelho foi limpo. Se você tem conta, a cópia dela continua existindo.',
+    },
+    keptTitle: 'O que continua',
+    otherDevices: 'Dados em outros aparelhos',
+    accountCopy: 'Sua conta, se você tiver uma',
+    subscription: 'Assinatura Premium',
+  },
+  benefits: {
+    backup: {
+      title: 'Backup automático',
+      detail: 'Plataformas, estruturas e histórico',
+    },
+    devices: {
+      title: 'Igual em todos os aparelhos',
+      detail: 'O que você salva sem internet é enviado depois',
     },
   },
 };
