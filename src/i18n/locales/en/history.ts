@@ -28,6 +28,6 @@ export const history = {
   noMatch: {
     title: 'Nothing matches',
     message: 'Try another name, platform or period.',
-    action: 'Clear filters',
   },
+  clearFilters: 'Clear filters',
 };

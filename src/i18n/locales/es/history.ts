@@ -30,6 +30,6 @@ export const history: typeof english = {
   noMatch: {
     title: 'Sin resultados',
     message: 'Prueba otro nombre, plataforma o período.',
-    action: 'Quitar filtros',
   },
+  clearFilters: 'Quitar filtros',
 };

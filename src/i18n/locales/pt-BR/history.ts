@@ -30,6 +30,6 @@ export const history: typeof english = {
   noMatch: {
     title: 'Nada encontrado',
     message: 'Tente outro nome, plataforma ou período.',
-    action: 'Limpar filtros',
   },
+  clearFilters: 'Limpar filtros',
 };
