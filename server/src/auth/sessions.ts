@@ -1,10 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import type { Database } from '../database/database';
-import { DAY_MS, type Clock } from '../time';
+import { DAY_MS, HOUR_MS, type Clock } from '../time';
 
 const TOKEN_BYTES = 32;
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+/** `last_used_at` has this precision, which saves a disk write on most requests. */
+const RENEWAL_INTERVAL_MS = HOUR_MS;
 
 export interface SessionStore {
   /** Returns the new session's token. */
@@ -23,12 +25,12 @@ export function createSessionStore(database: Database, getNow: Clock): SessionSt
   const insertSession = database.prepare(
     'INSERT INTO sessions (token_hash, account_id, last_used_at) VALUES (?, ?, ?)',
   );
-  const updateLastUsedAt = database
-    .prepare<[number, string, number], string>(
-      `UPDATE sessions SET last_used_at = ? WHERE token_hash = ? AND last_used_at > ?
-       RETURNING account_id`,
-    )
-    .pluck();
+  const selectSession = database.prepare<[string], { accountId: string; lastUsedAt: number }>(
+    'SELECT account_id AS accountId, last_used_at AS lastUsedAt FROM sessions WHERE token_hash = ?',
+  );
+  const updateLastUsedAt = database.prepare(
+    'UPDATE sessions SET last_used_at = ? WHERE token_hash = ?',
+  );
   const deleteSession = database.prepare('DELETE FROM sessions WHERE token_hash = ?');
   const selectDeletedSession = database.prepare(
     'SELECT 1 FROM deleted_sessions WHERE token_hash = ?',
@@ -41,14 +43,15 @@ export function createSessionStore(database: Database, getNow: Clock): SessionSt
       return token;
     },
     renewSession(token) {
+      const tokenHash = hashToken(token);
+      const session = selectSession.get(tokenHash);
+      if (!session) return undefined;
+
       const now = getNow();
-      // `all` runs the statement to completion, which the automatic checkpoint depends on.
-      const [accountId] = updateLastUsedAt.all(
-        now,
-        hashToken(token),
-        now - SESSION_IDLE_TIMEOUT_MS,
-      );
-      return accountId;
+      const idleMs = now - session.lastUsedAt;
+      if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return undefined;
+      if (idleMs >= RENEWAL_INTERVAL_MS) updateLastUsedAt.run(now, tokenHash);
+      return session.accountId;
     },
     deleteSession(token) {
       deleteSession.run(hashToken(token));

@@ -120,7 +120,7 @@ describe('a session', () => {
     });
   });
 
-  it('restarts its idle timeout on each request', async () => {
+  it('restarts its idle timeout when it is used', async () => {
     const server = createTestServer();
     const { token } = await server.signIn();
     server.advanceClock(90 * DAY_MS - 1);

@@ -6,6 +6,8 @@ export type Database = SqliteDatabase.Database;
 
 /** Waiting for a lock blocks every request, so the timeout is short. */
 const BUSY_TIMEOUT_MS = 1000;
+/** Requests wait for each checkpoint. Half of SQLite's default keeps that pause short. */
+const CHECKPOINT_PAGE_COUNT = 500;
 
 export function applyMigrations(database: Database, migrations: readonly string[]): void {
   const version = Number(database.pragma('user_version', { simple: true }));
@@ -29,6 +31,7 @@ export function openDatabase(source: string | Buffer): Database {
   // A commit survives a process crash. After a power loss, cursors that are ahead of the database
   // get 409 and their devices resend.
   database.pragma('synchronous = NORMAL');
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
   applyMigrations(database, MIGRATIONS);

@@ -9,10 +9,14 @@ import { respondWithError } from './errors';
 export const MAX_FORM_BYTES = 4096;
 
 export function limitBody(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const enforceLimit = bodyLimit({
     maxSize: maxBytes,
     onError: (context) => respondWithError(context, 'body_too_large'),
   });
+  // `bodyLimit` converts the body to a web stream, which is slow. Node reads no byte past
+  // Content-Length, so a declared length within `maxBytes` needs no further check.
+  return (context, next) =>
+    Number(context.req.header('Content-Length')) <= maxBytes ? next() : enforceLimit(context, next);
 }
 
 export function validateInput<Target extends keyof ValidationTargets, Schema extends ZodType>(
