@@ -16,29 +16,37 @@ interface CodeFormState extends EmailFormState {
   challengeId: string;
 }
 
+function renderForm(language: Language, summary: string, controls: Markup): Markup {
+  return html`
+    <p class="summary">${summary}</p>
+    <div class="card"><form method="post" action="?lang=${language}">${controls}</form></div>
+  `;
+}
+
+function renderField(label: string, attributes: Markup, error: string | undefined): Markup {
+  const isInvalid = String(error !== undefined);
+  return html`
+    <label for="field">${label}</label>
+    <input
+      id="field"
+      ${attributes}
+      maxlength="254"
+      required
+      aria-invalid="${isInvalid}"
+      aria-describedby="error"
+    />
+    <p id="error" class="error" role="alert">${error}</p>
+  `;
+}
+
 export function renderEmailForm(language: Language, { email, error }: EmailFormState): Markup {
   const messages = MESSAGES[language].deleteAccount;
-  return html`
-    <p class="summary">${messages.summary}</p>
-    <div class="card">
-      <form method="post" action="?lang=${language}">
-        <label for="email">${messages.emailLabel}</label>
-        <input
-          id="email"
-          name="email"
-          type="email"
-          value="${email}"
-          maxlength="254"
-          autocomplete="email"
-          required
-          aria-invalid="${String(error !== undefined)}"
-          aria-describedby="error"
-        />
-        <p id="error" class="error" role="alert">${error}</p>
-        <button>${messages.sendCode}</button>
-      </form>
-    </div>
+  const attributes = html`name="email" type="email" value="${email}" autocomplete="email"`;
+  const controls = html`
+    ${renderField(messages.emailLabel, attributes, error)}
+    <button>${messages.sendCode}</button>
   `;
+  return renderForm(language, messages.summary, controls);
 }
 
 export function renderCodeForm(
@@ -46,30 +54,16 @@ export function renderCodeForm(
   { email, challengeId, error }: CodeFormState,
 ): Markup {
   const messages = MESSAGES[language].deleteAccount;
-  return html`
-    <p class="summary">${messages.describeSentCode(email, CODE_LIFETIME_MINUTES)}</p>
-    <div class="card">
-      <form method="post" action="?lang=${language}">
-        <input type="hidden" name="email" value="${email}" />
-        <input type="hidden" name="challengeId" value="${challengeId}" />
-        <label for="code">${messages.codeLabel}</label>
-        <input
-          id="code"
-          name="code"
-          inputmode="numeric"
-          maxlength="32"
-          autocomplete="one-time-code"
-          required
-          aria-invalid="${String(error !== undefined)}"
-          aria-describedby="error"
-        />
-        <p id="error" class="error" role="alert">${error}</p>
-        <button class="destructive" aria-describedby="warning">${messages.confirm}</button>
-        <p id="warning" class="warning">${messages.warning}</p>
-        <a class="action-link" href="?lang=${language}">${messages.startAgain}</a>
-      </form>
-    </div>
+  const attributes = html`name="code" inputmode="numeric" autocomplete="one-time-code"`;
+  const controls = html`
+    <input type="hidden" name="email" value="${email}" />
+    <input type="hidden" name="challengeId" value="${challengeId}" />
+    ${renderField(messages.codeLabel, attributes, error)}
+    <button class="destructive" aria-describedby="warning">${messages.confirm}</button>
+    <p id="warning" class="warning">${messages.warning}</p>
+    <a class="action-link" href="?lang=${language}">${messages.startAgain}</a>
   `;
+  return renderForm(language, messages.describeSentCode(email, CODE_LIFETIME_MINUTES), controls);
 }
 
 export function renderOutcome(message: string): Markup {

@@ -16,6 +16,13 @@ it('accepts a cursor from before several restarts', () => {
   expect(startRun(database, 20).parseCursor(cursor, 20)).toBe(7);
 });
 
+it('accepts its own cursors after a second server has tried to start on the database', () => {
+  const database = openDatabase(':memory:');
+  const run = startRun(database, 0);
+  startRun(database, 5);
+  expect(run.parseCursor(run.formatCursor(10, 7), 10)).toBe(7);
+});
+
 it('rejects a counter beyond the end of its run, after the database has passed it again', () => {
   const database = openDatabase(':memory:');
   const cursor = startRun(database, 0).formatCursor(10, 7);

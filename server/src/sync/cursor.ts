@@ -23,22 +23,24 @@ export function startRun(database: Database, startCounter: number): Run {
     database.prepare('INSERT INTO runs (id) VALUES (?)').run(currentRunId);
   })();
 
-  const selectRun = database.prepare<unknown[], { finalCounter: number | null }>(
-    'SELECT final_counter AS finalCounter FROM runs WHERE id = ?',
-  );
+  const selectFinalCounter = database
+    .prepare<unknown[], number>(
+      'SELECT final_counter FROM runs WHERE id = ? AND final_counter IS NOT NULL',
+    )
+    .pluck();
 
   return {
     formatCursor: (currentCounter, position) => `${currentRunId}.${currentCounter}.${position}`,
     parseCursor(cursor, currentCounter) {
       const fields = CURSOR_PATTERN.exec(cursor)?.groups;
       if (!fields) return undefined;
-      const run = selectRun.get(fields.runId);
-      if (!run) return undefined;
+      const maxCounter =
+        fields.runId === currentRunId ? currentCounter : selectFinalCounter.get(fields.runId);
+      if (maxCounter === undefined) return undefined;
 
       const counter = Number(fields.counter);
       const position = Number(fields.position);
-      const isInRun = position <= counter && counter <= (run.finalCounter ?? currentCounter);
-      return isInRun ? position : undefined;
+      return position <= counter && counter <= maxCounter ? position : undefined;
     },
   };
 }
