@@ -1,12 +1,14 @@
 import { Notice } from '@/components/feedback/Notice';
 import { PendingPaymentNotice } from '@/components/premium/PendingPaymentNotice';
 import { useLocalizer, useServices } from '@/state/appContext';
+import { useHasPendingPayment } from '@/state/premium/PremiumProvider';
 
 import type { CheckoutStatus } from './useCheckout';
 
 export function CheckoutNotice({ status }: { status: CheckoutStatus }) {
   const { t } = useLocalizer();
   const { storeName } = useServices().billing;
+  const hasPendingPayment = useHasPendingPayment();
 
   switch (status) {
     case 'purchaseFailed':
@@ -17,7 +19,10 @@ export function CheckoutNotice({ status }: { status: CheckoutStatus }) {
     case 'restoring':
     case 'nothingToRestore':
       return <Notice accent="blue" message={t(`premium.checkout.${status}`, { storeName })} />;
-    default:
+    // StoreKit does not list a purchase that awaits approval, so only `status` records it.
+    case 'pending':
       return <PendingPaymentNotice />;
+    default:
+      return hasPendingPayment && <PendingPaymentNotice />;
   }
 }

@@ -9,6 +9,7 @@ import { PendingPaymentNotice } from '@/components/premium/PendingPaymentNotice'
 import { PremiumCard } from '@/components/premium/PremiumCard';
 import { Text } from '@/components/text/Text';
 import { useLocalizer } from '@/state/appContext';
+import { useHasPendingPayment } from '@/state/premium/PremiumProvider';
 import { useStructures } from '@/state/useFeeSources';
 
 import { StarterDemo } from './StarterDemo';
@@ -20,13 +21,14 @@ function openPaywall() {
 export function LockedStructures() {
   const { t } = useLocalizer();
   const structureCount = useStructures().length;
+  const hasPendingPayment = useHasPendingPayment();
   return (
     <Screen
       isTab
       title={t('common.tabs.structures')}
       footer={<Button icon="sparkles" label={t('premium.upgrade')} onPress={openPaywall} />}
     >
-      <PendingPaymentNotice />
+      {hasPendingPayment && <PendingPaymentNotice />}
       {structureCount > 0 && (
         <Notice
           accent="blue"
