@@ -1,7 +1,8 @@
 import { desc, sql } from 'drizzle-orm';
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { SaleCurrency } from '@/logic/money/currency';
+import type { RecordKind } from '@/logic/records/apiLimits';
 import type { ForeignCost, OverweightPlatform, SourceSnapshot } from '@/logic/records/calculation';
 import type { CostLine } from '@/logic/records/costStructure';
 import type { BadgeColor, MarketplaceId, Rounding, TargetKind } from '@/logic/records/enums';
@@ -98,6 +99,17 @@ export const calculations = sqliteTable(
       .on(table.updatedAt)
       .where(sql`deleted = 1`),
   ],
+);
+
+/** What remains of a deleted record after the purge. A restored server is sent these again. */
+export const tombstones = sqliteTable(
+  'tombstones',
+  {
+    kind: text('kind').$type<RecordKind>().notNull(),
+    id: text('id').notNull(),
+    updatedAt: integer('updated_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.id] })],
 );
 
 /** Device-local values that do not sync, such as settings and caches. */
