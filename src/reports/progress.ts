@@ -12,8 +12,8 @@ export function createProgressReporter(
 ): ReportProgress {
   let lastYieldTime = -Infinity;
   return async (fraction) => {
-    if (!signal.aborted && performance.now() - lastYieldTime >= MAX_BLOCKING_MS) {
-      onProgress(fraction);
+    if (!signal.aborted) onProgress(fraction);
+    if (performance.now() - lastYieldTime >= MAX_BLOCKING_MS) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastYieldTime = performance.now();
     }

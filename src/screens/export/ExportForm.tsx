@@ -70,11 +70,13 @@ export function ExportForm({ initialSelection }: { initialSelection: ScopeSelect
       }
     >
       <ScopeSection selection={form} onChange={updateForm} />
-      <FormatSection
-        format={format}
-        scopeKind={scope.kind}
-        onChange={(newFormat) => updateForm({ format: newFormat })}
-      />
+      {preview !== null && (
+        <FormatSection
+          format={format}
+          scopeKind={scope.kind}
+          onChange={(newFormat) => updateForm({ format: newFormat })}
+        />
+      )}
       {contentQuery.isPending && <LoadingState />}
       {contentQuery.isError && <ReadErrorState onRetry={() => void contentQuery.refetch()} />}
       {preview === null && (
