@@ -15,8 +15,9 @@ export function createDateAxis(period: Interval, { t, formatDate }: Localizer): 
 
 export function createPriceAxis(cents: readonly number[], localizer: Localizer): Axis {
   const padding = Math.max(...cents.map(Math.abs), 1) * PADDING_FRACTION;
-  const bounds = [Math.min(...cents) - padding, Math.max(...cents) + padding];
-  return createMoneyAxis(bounds, localizer, MAX_INTERVAL_COUNT);
+  const lowest = Math.min(...cents);
+  const min = lowest < 0 ? lowest - padding : Math.max(lowest - padding, 0);
+  return createMoneyAxis([min, Math.max(...cents) + padding], localizer, MAX_INTERVAL_COUNT);
 }
 
 /** Basis points are hundredths, like cents, so the price axis only needs a percent sign. */

@@ -29,7 +29,7 @@ function EmptyHistory() {
       >
         <Button
           variant="secondary"
-          label={t('history.priceSpreadsheet')}
+          label={t('catalog.importTitle')}
           onPress={() => router.push('/import')}
         />
       </EmptyState>

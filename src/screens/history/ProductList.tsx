@@ -35,12 +35,12 @@ function CatalogTools({ isHidden }: { isHidden: boolean }) {
         actions={[
           {
             icon: 'document-text-outline',
-            label: t('history.priceSpreadsheet'),
+            label: t('catalog.importTitle'),
             onPress: () => router.push('/import'),
           },
           {
             icon: 'pulse-outline',
-            label: t('history.marginCheck'),
+            label: t('catalog.marginCheck.title'),
             onPress: () => router.push('/margin-check'),
           },
         ]}
@@ -66,7 +66,8 @@ export function ProductList({ query, listedFilter, onClearFilter }: ProductListP
         ListHeaderComponent={
           <View style={styles.tools}>
             <CatalogTools isHidden={isFiltered} />
-            <AdBanner placement="history" />
+            {/* Above the keyboard there is room for either the banner or the results. */}
+            {listedFilter.searchText === '' && <AdBanner placement="history" />}
             <Row justify="space-between" isWrapping>
               <MatchCount filter={listedFilter} />
               {isFiltered && hasMatches && (

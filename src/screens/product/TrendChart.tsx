@@ -1,5 +1,6 @@
 import { LineChart } from '@/components/charts/LineChart';
-import { Column } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
+import { getProfitTone } from '@/components/pricing/profitTone';
 import { Text } from '@/components/text/Text';
 import { createMarginAxis, createPriceAxis } from '@/i18n/trendAxes';
 import type { Axis } from '@/logic/chartScale';
@@ -31,8 +32,25 @@ const METRICS = {
 /** A longer line has a marker only on its latest point. */
 const MAX_MARKER_COUNT = 20;
 
+type Metric = keyof typeof METRICS;
+
+function LatestValue({ metric, calculation }: { metric: Metric; calculation: Calculation }) {
+  const { formatMargin, formatMoney } = useLocalizer();
+  const { currency, resultPrice, profit, netMarginPct } = calculation;
+  return (
+    <Text
+      variant="footnote"
+      tone={metric === 'price' ? 'blue' : getProfitTone(profit)}
+      isStrong
+      isNumeric
+    >
+      {metric === 'price' ? formatMoney(resultPrice, currency) : formatMargin(netMarginPct)}
+    </Text>
+  );
+}
+
 interface TrendChartProps {
-  metric: keyof typeof METRICS;
+  metric: Metric;
   series: readonly StyledSeries[];
   dateAxis: Axis;
   currency: Currency;
@@ -57,12 +75,16 @@ export function TrendChart({ metric, series, dateAxis, currency }: TrendChartPro
       .map((point) => ({ ...point, color, radius: point === points.at(-1) ? 6 : 4 })),
   );
   const values = lines.flatMap(({ points }) => points.map(({ y }) => y));
+  const latest = series.length === 1 ? series[0]?.latest : undefined;
 
   return (
     <Column gap="sm">
-      <Text variant="footnote" tone="secondary">
-        {t(`product.chart.${metric}.title`, { symbol: CURRENCY_SYMBOLS[currency] })}
-      </Text>
+      <Row justify="space-between" isWrapping>
+        <Text variant="footnote" tone="secondary">
+          {t(`product.chart.${metric}.title`, { symbol: CURRENCY_SYMBOLS[currency] })}
+        </Text>
+        {latest && <LatestValue metric={metric} calculation={latest} />}
+      </Row>
       <LineChart
         label={t(`product.chart.${metric}.label`)}
         height={height}

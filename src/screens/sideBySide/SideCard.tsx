@@ -24,16 +24,19 @@ export function SideCard({ calculation }: { calculation: Calculation }) {
         <Row gap="sm">
           <SourceBadge source={sourceSnapshot} />
           <Column isFlexible>
-            <Text isStrong>{getSourceName(sourceSnapshot, localizer)}</Text>
+            <Text variant="footnote" tone="secondary">
+              {formatDate(createdAt)}
+            </Text>
           </Column>
         </Row>
-        <Text variant="footnote" tone="secondary">
-          {formatDate(createdAt)}
-          {'\n'}
-          {resultPrice === calculation.suggestedPrice
-            ? describeTarget(calculation.target, currency, localizer)
-            : t('pricing.yourPrice')}
-        </Text>
+        <View>
+          <Text isStrong>{getSourceName(sourceSnapshot, localizer)}</Text>
+          <Text variant="footnote" tone="secondary">
+            {resultPrice === calculation.suggestedPrice
+              ? describeTarget(calculation.target, currency, localizer)
+              : t('pricing.yourPrice')}
+          </Text>
+        </View>
       </View>
       <FittedAmount variant="largeTitle" tone="blue">
         {formatMoney(resultPrice, currency)}
@@ -41,10 +44,10 @@ export function SideCard({ calculation }: { calculation: Calculation }) {
       <ProportionBar isSlim shares={getSavedBreakdown(calculation)} />
       <View>
         <Text variant="footnote" tone="secondary">
-          {t(profit < 0 ? 'pricing.loss' : 'pricing.profit')}
+          {t(profit < 0 ? 'pricing.loss' : 'pricing.profit')} · {formatMargin(netMarginPct)}
         </Text>
         <FittedAmount variant="title" tone={getProfitTone(profit)}>
-          {`${formatMoney(profit, currency)} · ${formatMargin(netMarginPct)}`}
+          {formatMoney(profit, currency)}
         </FittedAmount>
       </View>
     </View>

@@ -9,8 +9,6 @@ export const history = {
   entryCount_one: '{{count, integer}} entry',
   entryCount_other: '{{count, integer}} entries',
   latestOf: 'Latest {{shown}} of {{total, integer}} entries',
-  priceSpreadsheet: 'Price a spreadsheet',
-  marginCheck: 'Margin check',
   seeDetails: 'See details',
   calculationDeleted: 'Calculation deleted.',
   comparisonDeleted: 'Comparison deleted.',

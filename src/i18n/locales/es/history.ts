@@ -11,8 +11,6 @@ export const history: typeof english = {
   entryCount_one: '{{count, integer}} registro',
   entryCount_other: '{{count, integer}} registros',
   latestOf: 'Últimos {{shown}} de {{total, integer}} registros',
-  priceSpreadsheet: 'Calcular una planilla',
-  marginCheck: 'Revisar márgenes',
   seeDetails: 'Ver detalles',
   calculationDeleted: 'Cálculo eliminado.',
   comparisonDeleted: 'Comparación eliminada.',

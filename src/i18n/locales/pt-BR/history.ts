@@ -11,8 +11,6 @@ export const history: typeof english = {
   entryCount_one: '{{count, integer}} registro',
   entryCount_other: '{{count, integer}} registros',
   latestOf: 'Últimos {{shown}} de {{total, integer}} registros',
-  priceSpreadsheet: 'Precificar planilha',
-  marginCheck: 'Conferir margens',
   seeDetails: 'Ver detalhes',
   calculationDeleted: 'Cálculo excluído.',
   comparisonDeleted: 'Comparação excluída.',
