@@ -1,9 +1,19 @@
-import { and, eq, gt, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  lte,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
-import type { Calculation } from '@/logic/records/calculation';
+import type { SavedPrice } from '@/logic/marginCheck/checkPrice';
 import type { FeeSource } from '@/logic/records/feeSource';
 
-import { selectCalculations } from './calculationRows';
 import type { Database, Session } from './database';
 import { isNotDeleted } from './recordSql';
 import { calculations, sourceSnapshots } from './schema';
@@ -12,6 +22,39 @@ import { calculations, sourceSnapshots } from './schema';
 export const PRICE_PAGE_SIZE = 1000;
 
 const { productKey, createdAt, sourceId } = calculations;
+
+const SAVED_PRICE_FIELDS: Record<keyof SavedPrice, SQLWrapper> = {
+  id: calculations.id,
+  productName: calculations.productName,
+  createdAt,
+  resultPrice: calculations.resultPrice,
+  profit: calculations.profit,
+  netMarginPct: calculations.netMarginPct,
+  currency: calculations.currency,
+  productCost: calculations.productCost,
+  foreignCost: sql`json(${calculations.foreignCost})`,
+  units: calculations.units,
+  packagingCost: calculations.packagingCost,
+  weightGrams: calculations.weightGrams,
+  shippingCost: calculations.shippingCost,
+  otherCosts: calculations.otherCosts,
+  adsPct: calculations.adsPct,
+  affiliatePct: calculations.affiliatePct,
+  target: sql`json_object('kind', ${calculations.targetKind}, 'value', ${calculations.targetValue})`,
+  rounding: calculations.rounding,
+};
+
+/** Reads a page as one JSON value, which is faster than transferring and mapping each column. */
+async function selectSavedPrices(session: Session, where: SQL | undefined): Promise<SavedPrice[]> {
+  const properties = Object.entries(SAVED_PRICE_FIELDS).map(
+    ([key, value]) => sql`${key}, ${value}`,
+  );
+  const [row] = await session
+    .select({ json: sql<string>`json_group_array(json_object(${sql.join(properties, sql`, `)}))` })
+    .from(calculations)
+    .where(where);
+  return JSON.parse(row?.json ?? '[]') as SavedPrice[];
+}
 
 /** Returns the product key that ends a page of `scope`, or undefined on the last page. */
 async function selectPageEnd(session: Session, scope: SQL | undefined) {
@@ -52,7 +95,7 @@ function hasOtherSnapshot({ snapshot }: FeeSource): SQL {
 export async function scanLatestPrices(
   database: Database,
   source: FeeSource,
-  onPage: (prices: Calculation[]) => void,
+  onPage: (prices: SavedPrice[]) => void,
   signal?: AbortSignal,
 ): Promise<void> {
   const isOnSource = and(
@@ -66,7 +109,7 @@ export async function scanLatestPrices(
     const endKey = await selectPageEnd(session, scope);
     const pageScope = and(scope, endKey === undefined ? undefined : lte(productKey, endKey));
     const where = and(isOnSource, isLatestPrice(source, pageScope), canHaveChanged);
-    return { endKey, prices: await selectCalculations(session, { where }) };
+    return { endKey, prices: await selectSavedPrices(session, where) };
   }
 
   let cursor: string | undefined;

@@ -1,10 +1,5 @@
 import type { RowProblem } from '@/logic/catalog/parseCatalog';
-import {
-  parseMarginCell,
-  parseMoneyCell,
-  parseWeightCell,
-  type ParsedCell,
-} from '@/logic/catalog/parseCell';
+import { parseMarginCell, parseMoneyCell } from '@/logic/catalog/parseCell';
 import type { Answers, Question, Questions } from '@/logic/catalog/questions';
 import type { SaleCurrency } from '@/logic/money/currency';
 import {
@@ -68,21 +63,21 @@ export function describeQuestions(
   currency: SaleCurrency,
   localizer: Localizer,
 ): QuestionText[] {
-  const { t, formatMoney, formatWeight, formatPct } = localizer;
+  const { t, formatMoney, formatPct } = localizer;
 
+  /** `formatReading` returns null when `answer` makes the cell invalid. */
   function describeQuestion<Answer extends string>(
     topic: keyof Answers,
     question: Question<Answer> | null,
-    parseCell: (cell: Cell, answer: Answer) => ParsedCell,
-    formatValue: (value: number) => string,
+    formatReading: (cell: Cell, answer: Answer) => string | null,
   ): QuestionText[] {
     if (!question) return [];
     const describeExample = (example: Cell, answer: Answer) => {
-      const parsed = parseCell(example, answer);
       const cell = describeCell(example, localizer);
-      return parsed.ok
-        ? t('catalog.questions.option', { cell, value: formatValue(parsed.value) })
-        : t('catalog.questions.invalidOption', { cell });
+      const value = formatReading(example, answer);
+      return value === null
+        ? t('catalog.questions.invalidOption', { cell })
+        : t('catalog.questions.option', { cell, value });
     };
     const options = question.options.map((answer) => ({
       value: answer,
@@ -93,13 +88,18 @@ export function describeQuestions(
   }
 
   return [
+    ...describeQuestion('decimalMark', questions.decimalMark, (cell, decimalMark) => {
+      const amount = parseMoneyCell(cell, currency, decimalMark);
+      return amount.ok ? formatMoney(amount.value, currency) : null;
+    }),
     ...describeQuestion(
-      'decimalMark',
-      questions.decimalMark,
-      (cell, decimalMark) => parseMoneyCell(cell, currency, decimalMark),
-      (cents) => formatMoney(cents, currency),
+      'weightUnit',
+      questions.weightUnit,
+      (cell, unit) => `${describeCell(cell, localizer)} ${unit}`,
     ),
-    ...describeQuestion('weightUnit', questions.weightUnit, parseWeightCell, formatWeight),
-    ...describeQuestion('marginScale', questions.marginScale, parseMarginCell, formatPct),
+    ...describeQuestion('marginScale', questions.marginScale, (cell, scale) => {
+      const margin = parseMarginCell(cell, scale);
+      return margin.ok ? formatPct(margin.value) : null;
+    }),
   ];
 }

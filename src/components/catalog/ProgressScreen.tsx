@@ -17,7 +17,7 @@ interface ProgressScreenProps {
 export function ProgressScreen({ title, label, fraction }: ProgressScreenProps) {
   return (
     <Screen title={title}>
-      <View style={styles.container}>
+      <View testID="progress-screen" style={styles.container}>
         <View>
           {fraction === undefined ? (
             <LoadingState />

@@ -1,3 +1,5 @@
+import { createPricingModel } from '../pricing/pricingModel';
+import { findPriceTrap, type PriceTrap } from '../pricing/profitCurve';
 import type { FeeSource } from '../records/feeSource';
 
 import type { CatalogProduct } from './parseCatalog';
@@ -25,6 +27,14 @@ export function getPriceKey({ rowNumber }: CatalogProduct, source: FeeSource): s
 /** Returns the current price that replaces the suggestions of `product`, if any does. */
 export function getKeptPrice(product: CatalogProduct, basis: PriceBasis): number | null {
   return basis === 'current' ? product.price : null;
+}
+
+export function findCurrentPriceTrap(
+  { product, inputs }: PricedProduct,
+  source: FeeSource,
+): PriceTrap | null {
+  const model = createPricingModel(source.snapshot, inputs);
+  return model.ok && product.price !== null ? findPriceTrap(model.value, product.price) : null;
 }
 
 /** Returns the price that would be saved, or null when the source has none for the product. */

@@ -9,8 +9,11 @@ import type { WeightProblem } from '../pricing/weight';
 import type { Calculation, SaleInputs } from '../records/calculation';
 import type { FeeSource } from '../records/feeSource';
 
+export type SavedPrice = SaleInputs &
+  Pick<Calculation, 'id' | 'productName' | 'createdAt' | 'resultPrice' | 'profit' | 'netMarginPct'>;
+
 interface CheckedPrice {
-  saved: Calculation;
+  saved: SavedPrice;
   /** The source with today's fees. */
   source: FeeSource;
 }
@@ -33,7 +36,7 @@ export interface UncheckablePrice extends CheckedPrice {
 export type Finding = FallenPrice | UncheckablePrice;
 
 /** A rate that is not newer than the saved one, which can be a typed rate, changes nothing. */
-function applyMarketRate(saved: Calculation, marketRate: DatedRate | null): SaleInputs {
+function applyMarketRate(saved: SavedPrice, marketRate: DatedRate | null): SaleInputs {
   const inputs = pickSaleInputs(saved);
   if (!saved.foreignCost || !marketRate || marketRate.date <= saved.foreignCost.rateDate) {
     return inputs;
@@ -44,7 +47,7 @@ function applyMarketRate(saved: Calculation, marketRate: DatedRate | null): Sale
 
 /** Returns null when `saved` needs no attention. */
 export function checkPrice(
-  saved: Calculation,
+  saved: SavedPrice,
   source: FeeSource,
   marketRate: DatedRate | null,
 ): Finding | null {

@@ -128,6 +128,7 @@ describe('workbooks', () => {
 
   test.each([
     ['an error', { error: '#REF!' }, '#REF!'],
+    ['a formula without a stored result', { formula: 'B3/10' }, '=B3/10'],
     ['a date', new Date('2027-05-02'), '2027-05-02'],
   ])('%s in an optional cell is a problem and not an absent value', async (_name, value, cell) => {
     const rows = [['Name', 'Cost', 'Packaging'], [], ['Mug', 10, value]];

@@ -16,6 +16,9 @@ const XML_ENTRY_NAME = /\.xml(\.rels)?$/;
 const WORKSHEET_ENTRY_NAME = /worksheets\/[^/]+\.xml$/;
 /** Captures the column letters and the row number of a cell element that has children. */
 const FILLED_CELL_TAG = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>(?!<\/)/g;
+/** Captures the address and the formula of a numeric cell that has no stored result. */
+const UNEVALUATED_CELL =
+  /<c (r="\w+")(?: s="\d+"| t="n")*><f(?: [^<>]*)?(?:\/>|>([^<]*)<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 /** read-excel-file allocates every cell between A1 and the last filled one. */
 const MAX_GRID_CELLS = 30_000_000;
 
@@ -43,6 +46,13 @@ function findSizeError(worksheetXml: string): SpreadsheetError | null {
   return null;
 }
 
+/** read-excel-file returns these cells as empty, which would read "#REF!" as no packaging cost. */
+function convertValuelessCellsToText(worksheetXml: string): string {
+  return worksheetXml
+    .replaceAll(' t="e"', ' t="str"')
+    .replace(UNEVALUATED_CELL, '<c $1 t="str"><v>=$2</v></c>');
+}
+
 /** read-excel-file inflates large entries in a Worker, which Hermes lacks, so none is compressed. */
 function repackArchive(archive: Uint8Array): Result<Uint8Array, SpreadsheetError> {
   if (getUnpackedSize(archive) > MAX_UNPACKED_BYTES) return createFailure('unpackedTooLarge');
@@ -53,8 +63,8 @@ function repackArchive(archive: Uint8Array): Result<Uint8Array, SpreadsheetError
     const xml = strFromU8(bytes);
     const sizeError = findSizeError(xml);
     if (sizeError) return createFailure(sizeError);
-    // read-excel-file returns an error cell as empty, which would read "#REF!" as no packaging cost.
-    if (xml.includes(' t="e"')) entries[name] = strToU8(xml.replaceAll(' t="e"', ' t="str"'));
+    const convertedXml = convertValuelessCellsToText(xml);
+    if (convertedXml !== xml) entries[name] = strToU8(convertedXml);
   }
   return createSuccess(zipSync(entries, { level: 0 }));
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { ListRow } from '@/components/controls/ListRow';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { RowGroup } from '@/components/layout/Card';
 import { navigateBack } from '@/components/layout/navigateBack';
@@ -14,6 +13,7 @@ import type { SpreadsheetError } from '@/logic/spreadsheet/worksheet';
 import { useLocalizer } from '@/state/appContext';
 
 import { PasteSheet } from './PasteSheet';
+import { StartIntro } from './StartIntro';
 import { TemplateRow } from './TemplateRow';
 
 interface StartStepProps {
@@ -49,11 +49,7 @@ export function StartStep({
           message={describeSpreadsheetError(error, localizer)}
         />
       )}
-      <EmptyState
-        icon="grid-outline"
-        title={t('catalog.start.title')}
-        message={t('catalog.start.message')}
-      />
+      <StartIntro />
       <Section footnote={t('catalog.start.limits', getImportLimits(localizer))}>
         <RowGroup>
           <ListRow

@@ -3,6 +3,8 @@ import type { Localizer } from '@/i18n/localizer';
 import type { CatalogProduct } from '@/logic/catalog/parseCatalog';
 import type { SaleCurrency } from '@/logic/money/currency';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** For example "Cost R$ 18.50 · 450 g · 20% margin". Absent values are left out. */
 export function describeProduct(
   product: CatalogProduct,
@@ -22,6 +24,7 @@ export function describeProduct(
     marginPct !== null && describeTarget({ kind: 'margin', value: marginPct }, currency, localizer),
     describeAmount('price'),
   ]
-    .filter(Boolean)
+    .filter((detail) => typeof detail === 'string')
+    .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }

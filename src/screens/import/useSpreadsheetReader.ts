@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { loadSpreadsheetReader } from '@/logic/spreadsheet/loadSpreadsheetReader';
 import type { ProductTables } from '@/logic/spreadsheet/productTable';
@@ -29,6 +29,11 @@ export function useSpreadsheetReader(): SpreadsheetReader {
   const [state, setState] = useState<ReaderState>({ status: 'idle' });
   // The system picker rejects a second call while it is open.
   const isRunningRef = useRef(false);
+
+  // Loads while the seller looks for a file. After a failure, `readSource` loads it again.
+  useEffect(() => {
+    loadSpreadsheetReader().catch(() => undefined);
+  }, []);
 
   async function readSource(name: string, source: SpreadsheetFile | string) {
     setState({ status: 'reading' });

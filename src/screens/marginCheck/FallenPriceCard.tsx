@@ -73,7 +73,6 @@ export function FallenPriceCard({ fallenPrice, selection }: FallenPriceCardProps
     subtitle: [
       getSourceName(source.snapshot, localizer),
       describeTarget(saved.target, currency, localizer),
-      formatDate(saved.createdAt),
     ].join(' · '),
   };
 
@@ -100,7 +99,7 @@ export function FallenPriceCard({ fallenPrice, selection }: FallenPriceCardProps
               <StatusTag
                 accent="orange"
                 icon="warning"
-                label={t('catalog.marginCheck.trap', {
+                label={t('catalog.trap', {
                   price: formatMoney(trap.betterPrice, currency),
                 })}
               />
@@ -112,7 +111,7 @@ export function FallenPriceCard({ fallenPrice, selection }: FallenPriceCardProps
           <Figure
             variant="headline"
             tone="secondary"
-            label={t('catalog.marginCheck.savedPrice')}
+            label={t('catalog.marginCheck.savedPrice', { date: formatDate(saved.createdAt) })}
             value={formatMoney(saved.resultPrice, currency)}
           />
           {newPrice !== null && (

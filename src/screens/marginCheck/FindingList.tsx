@@ -6,7 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { HelpButton } from '@/components/sheets/HelpButton';
 import { Text } from '@/components/text/Text';
-import { describeProductCounts } from '@/i18n/describeMarginCheck';
+import { describeCheckDetail, describeProductCounts } from '@/i18n/describeMarginCheck';
 import { isFallen } from '@/logic/marginCheck/findings';
 import { useLocalizer } from '@/state/appContext';
 import type { MarginCheck } from '@/state/marginCheck/runMarginCheck';
@@ -29,14 +29,20 @@ export function FindingList({ check, selection, isRefreshing, onReprice }: Findi
   const localizer = useLocalizer();
   const { t, formatCount } = localizer;
   const { selectedCount, repriceableCount } = selection;
+  const counts = check.productCounts;
 
   const header = (
     <>
       <Column gap="xs">
         <Text role="heading" aria-level={2} variant="headline">
-          {describeProductCounts(check.productCounts, localizer)}
+          {describeProductCounts({ ...counts, losingMoney: 0 }, localizer)}
         </Text>
-        <Text tone="secondary">{t('catalog.marginCheck.basis')}</Text>
+        {counts.losingMoney > 0 && (
+          <Text variant="title" tone="red">
+            {t('catalog.marginCheck.losingMoney', { count: counts.losingMoney })}
+          </Text>
+        )}
+        <Text tone="secondary">{describeCheckDetail(counts, localizer)}</Text>
       </Column>
       {repriceableCount > 1 && (
         <RowGroup>

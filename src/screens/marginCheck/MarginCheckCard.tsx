@@ -3,7 +3,7 @@ import { router, useIsFocused } from 'expo-router';
 import { ListRow } from '@/components/controls/ListRow';
 import { RowGroup } from '@/components/layout/Card';
 import { Icon } from '@/components/text/Icon';
-import { describeProductCounts } from '@/i18n/describeMarginCheck';
+import { describeCheckDetail, describeProductCounts } from '@/i18n/describeMarginCheck';
 import { useLocalizer } from '@/state/appContext';
 import { useMarginCheck } from '@/state/marginCheck/useMarginCheck';
 
@@ -21,7 +21,7 @@ export function MarginCheckCard() {
           <Icon name="trending-down" tone={productCounts.losingMoney > 0 ? 'red' : 'orange'} />
         }
         title={describeProductCounts(productCounts, localizer)}
-        subtitle={localizer.t('catalog.marginCheck.basis')}
+        subtitle={describeCheckDetail(productCounts, localizer)}
         onPress={() => router.push('/margin-check')}
       />
     </RowGroup>

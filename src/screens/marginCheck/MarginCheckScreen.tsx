@@ -80,8 +80,10 @@ export function MarginCheckScreen() {
       </Screen>
     );
   }
-  // A result cached by History's card can predate the latest fees or prices.
-  if (!check || (query.isFetching && !query.isFetchedAfterMount)) return <CheckProgress />;
+  // A result cached by History's card can predate the latest prices. Once the list is shown, it
+  // stays in place during a recheck.
+  const isFirstCheck = query.isFetching && !query.isFetchedAfterMount && !query.isPlaceholderData;
+  if (!check || isFirstCheck) return <CheckProgress />;
   if (check.findings.length === 0) {
     return (
       <Screen title={title}>

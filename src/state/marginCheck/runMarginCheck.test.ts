@@ -242,6 +242,23 @@ describe('repricing', () => {
     });
   });
 
+  test('the new calculation keeps every input', async () => {
+    const inputs = {
+      ...IMPORTED_INPUTS,
+      units: 3,
+      packagingCost: 150,
+      weightGrams: 800,
+      shippingCost: 700,
+      otherCosts: 90,
+      adsPct: 3.73,
+      affiliatePct: 0.07,
+      target: { kind: 'markup', value: 33.33 },
+    };
+    await savePrices({ inputs });
+    const [id] = await repriceAll();
+    expect(await findCalculation(database, id)).toMatchObject(inputs);
+  });
+
   test('the old calculation is unchanged', async () => {
     const [saved] = await savePrices({});
     await repriceAll();

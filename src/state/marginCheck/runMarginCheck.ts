@@ -1,9 +1,8 @@
 import type { Database } from '@/db/database';
 import { countSavedPrices, PRICE_PAGE_SIZE, scanLatestPrices } from '@/db/latestPriceRepository';
 import { findCachedRate, type CachedRate, type CurrencyPair } from '@/db/rateCacheRepository';
-import { checkPrice, type Finding } from '@/logic/marginCheck/checkPrice';
+import { checkPrice, type Finding, type SavedPrice } from '@/logic/marginCheck/checkPrice';
 import { countProducts, sortFindings, type ProductCounts } from '@/logic/marginCheck/findings';
-import type { Calculation } from '@/logic/records/calculation';
 import type { FeeSource } from '@/logic/records/feeSource';
 
 export interface MarginCheck {
@@ -33,7 +32,7 @@ export async function runMarginCheck(
   const pairsByKey = new Map<string, CurrencyPair>();
   let pageCount = 0;
 
-  function checkPage(source: FeeSource, prices: readonly Calculation[]) {
+  function checkPage(source: FeeSource, prices: readonly SavedPrice[]) {
     for (const saved of prices) {
       const pair = saved.foreignCost && { base: saved.foreignCost.currency, quote: saved.currency };
       if (pair) pairsByKey.set(pair.base + pair.quote, pair);

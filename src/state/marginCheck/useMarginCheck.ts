@@ -33,6 +33,7 @@ export function useMarginCheck({ isEnabled }: { isEnabled: boolean }): UseQueryR
     queryKey: ['calculations', 'marginCheck', sources, rateCache],
     queryFn: ({ signal }) => {
       const onProgress = (fraction: number) => useMarginCheckProgress.setState({ fraction });
+      onProgress(0);
       return runMarginCheck(database, { sources, rateCache, signal, onProgress });
     },
     enabled: isEnabled,

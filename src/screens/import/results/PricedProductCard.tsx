@@ -1,81 +1,16 @@
-import { LowerPriceToggle } from '@/components/catalog/LowerPriceToggle';
 import { Card, Separator } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
-import { ValueRow } from '@/components/layout/ValueRow';
 import { getProfitTone } from '@/components/pricing/profitTone';
-import { SourceBadge } from '@/components/pricing/SourceBadge';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { getSourceName } from '@/i18n/describePricing';
 import type { Localizer } from '@/i18n/localizer';
-import type { PricedProduct, SourcePrice } from '@/logic/catalog/priceCatalog';
-import {
-  getChosenPrice,
-  getKeptPrice,
-  getPriceKey,
-  type PriceChoices,
-} from '@/logic/catalog/priceChoices';
+import type { PricedProduct } from '@/logic/catalog/priceCatalog';
 import { useLocalizer } from '@/state/appContext';
 
 import { describeProduct } from '../describeProduct';
 
-interface PricedProductCardProps {
-  pricedProduct: PricedProduct;
-  choices: PriceChoices;
-  onToggleLowerPrice: (priceKey: string) => void;
-}
-
-function SourcePriceRow({
-  pricedProduct: { product, inputs },
-  sourcePrice,
-  choices,
-  onToggleLowerPrice,
-}: PricedProductCardProps & { sourcePrice: SourcePrice }) {
-  const localizer = useLocalizer();
-  const { t, formatMoney } = localizer;
-  const { source } = sourcePrice;
-  const priceKey = getPriceKey(product, source);
-  const price = getChosenPrice(product, sourcePrice, choices);
-  const isKept = getKeptPrice(product, choices.basis) !== null;
-  const keptProfit = isKept ? sourcePrice.profitAtSharedPrice : null;
-  const isLoss = keptProfit !== null && keptProfit < 0;
-
-  function describePrice() {
-    if (keptProfit !== null) {
-      const label = t(isLoss ? 'pricing.loss' : 'pricing.profit');
-      return `${label} ${formatMoney(Math.abs(keptProfit), inputs.currency)}`;
-    }
-    if (sourcePrice.status !== 'priced') return t(`catalog.unpriced.${sourcePrice.status}`);
-    return sourcePrice.hasBandWarning ? t('catalog.results.bandWarning') : undefined;
-  }
-
-  const priceTone = isLoss ? 'red' : 'blue';
-  return (
-    <>
-      <Row>
-        <SourceBadge source={source.snapshot} />
-        <Column isFlexible>
-          <ValueRow
-            testID="source-price"
-            label={getSourceName(source.snapshot, localizer)}
-            detail={describePrice()}
-            value={price === null ? '–' : formatMoney(price, inputs.currency)}
-            tone={price === null ? 'secondary' : priceTone}
-          />
-        </Column>
-      </Row>
-      {!isKept && sourcePrice.status === 'priced' && sourcePrice.lowerPrice && (
-        <LowerPriceToggle
-          suggestedPrice={sourcePrice.price}
-          lowerPrice={sourcePrice.lowerPrice}
-          currency={inputs.currency}
-          isChosen={choices.lowerPriceKeys.has(priceKey)}
-          onToggle={() => onToggleLowerPrice(priceKey)}
-        />
-      )}
-    </>
-  );
-}
+import { SourcePriceRow, type SourcePriceRowProps } from './SourcePriceRow';
 
 function describeBestSource(
   best: NonNullable<PricedProduct['best']>,
@@ -91,7 +26,7 @@ function describeBestSource(
   return t('catalog.results.best', { price, profit: amount, names });
 }
 
-export function PricedProductCard(props: PricedProductCardProps) {
+export function PricedProductCard(props: Omit<SourcePriceRowProps, 'sourcePrice'>) {
   const localizer = useLocalizer();
   const { product, inputs, sourcePrices, best } = props.pricedProduct;
   return (

@@ -1,9 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
 import { FieldMessage } from '@/components/fields/FieldMessage';
 import { Section } from '@/components/layout/Section';
 import { OptionList } from '@/components/sheets/OptionSheet';
 import { describeQuestions } from '@/i18n/describeImport';
 import { useLocalizer } from '@/state/appContext';
 import { useSettings } from '@/state/useSettings';
+import { spacing } from '@/theme/tokens';
 
 import type { ImportSetup } from './useImportSetup';
 
@@ -25,8 +28,12 @@ export function QuestionSections({
         onChange={(answer) => setAnswers({ ...answers, [topic]: answer })}
       />
       {catalog.unansweredTopics.includes(topic) && (
-        <FieldMessage error={localizer.t('catalog.questions.unanswered')} />
+        <View style={styles.message}>
+          <FieldMessage error={localizer.t('catalog.questions.unanswered')} />
+        </View>
       )}
     </Section>
   ));
 }
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });
