@@ -106,13 +106,9 @@ function createRemoteAccount(
 
 async function cleanUpAtLaunch(context: DeviceContext): Promise<void> {
   const account = await context.database.read(selectAccount);
-  if (account?.sessionStatus === 'active') {
-    // While signed in, the purge follows each sync.
-    await expireSessionWithoutToken(context);
-  } else {
-    await purgeDeletedRecords(context.database, context.getNow());
-    await deleteUnusedToken(context);
-  }
+  if (account?.sessionStatus === 'active') await expireSessionWithoutToken(context);
+  await deleteUnusedToken(context);
+  await purgeDeletedRecords(context.database, context.getNow());
 }
 
 export function createAccountClient(dependencies: AccountDependencies): AccountClient {

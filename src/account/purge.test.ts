@@ -61,6 +61,19 @@ test('a device that was offline past the purge removes the record', async () => 
   expect(await tablet.listVersions()).toEqual([]);
 });
 
+test('a purged record does not come back from an older server backup', async () => {
+  await phone.signIn();
+  const backup = server.createBackup();
+  await phone.deleteProfile(profile);
+  await relaunchAfterDays(31);
+  server.restoreBackup(backup);
+
+  await phone.sync();
+
+  expect(server.listNames(EMAIL)).toEqual([]);
+  expect(await phone.listVersions()).toEqual([]);
+});
+
 test('a snapshot is purged with its last calculation', async () => {
   const [kept, deleted] = ['Kept', 'Deleted'].map((name) =>
     buildCalculation({ source: toPlatformSource(buildProfile({ name })) }),

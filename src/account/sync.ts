@@ -1,5 +1,5 @@
-import { upsertAccount } from '@/db/accountRepository';
-import { purgeDeletedRecords } from '@/db/localDataRepository';
+import { upsertAccount, type Account } from '@/db/accountRepository';
+import type { Session } from '@/db/database';
 import { TABLE_NAMES_BY_KIND } from '@/db/recordTables';
 import {
   applyServerChanges,
@@ -7,6 +7,7 @@ import {
   markVersionsSent,
   selectUnsentRecords,
 } from '@/db/syncRepository';
+import { selectTombstones } from '@/db/tombstoneRepository';
 import type { SyncRecord, SyncResponse } from '@/logic/records/api';
 import { MAX_SYNC_RECORDS, type RecordKind } from '@/logic/records/apiLimits';
 import { createFailure, createSuccess, type Result } from '@/logic/result';
@@ -14,23 +15,23 @@ import type { BackendFailure } from '@/services/backend';
 
 import type { BackendContext } from './context';
 import { selectSignedInAccount, writeIfTokenIsCurrent } from './session';
-import { buildOutgoingPage, parseServerChanges, type OutgoingPage } from './syncPage';
+import { buildOutgoingPage, parseServerChanges } from './syncPage';
 
 /** "interrupted" means that the session ended or a deletion was requested between two pages. */
 export type SyncFailure = BackendFailure['code'] | 'interrupted' | 'update_required';
 
 export type SyncResult = Result<{ rejectedCount: number }, SyncFailure>;
 
-function readNextPage(
+/** Returns null once `token` is no longer the current token, or a deletion is pending. */
+function readUnlessInterrupted<Value>(
   { database, tokenStore }: BackendContext,
   token: string,
-  afterIds: Record<RecordKind, string>,
-): Promise<(OutgoingPage & { cursor: string | null }) | null> {
+  operation: (session: Session, account: Account) => Promise<Value>,
+): Promise<Value | null> {
   return database.read(async (session) => {
     const current = await selectSignedInAccount(session, tokenStore);
     if (current?.token !== token || current.account.isDeletionPending) return null;
-    const records = await selectUnsentRecords(session, afterIds, MAX_SYNC_RECORDS);
-    return { ...buildOutgoingPage(records), cursor: current.account.cursor };
+    return operation(session, current.account);
   });
 }
 
@@ -46,7 +47,10 @@ async function exchangePages(context: BackendContext, token: string): Promise<Sy
   let rejectedCount = 0;
 
   for (;;) {
-    const page = await readNextPage(context, token, lastSentIds);
+    const page = await readUnlessInterrupted(context, token, async (session, { cursor }) => {
+      const records = await selectUnsentRecords(session, lastSentIds, MAX_SYNC_RECORDS);
+      return { ...buildOutgoingPage(records), cursor };
+    });
     if (!page) return createFailure('interrupted');
 
     const { cursor, changes } = page;
@@ -73,20 +77,33 @@ async function exchangePages(context: BackendContext, token: string): Promise<Sy
   }
 }
 
-/** Sends every unsent record and applies the server's changes. Calls must not overlap. */
-export async function syncRecords(context: BackendContext, token: string): Promise<SyncResult> {
-  let result = await exchangePages(context, token);
+/**
+ * A server that was restored from a backup may lack any change that it had acknowledged. The old
+ * cursor is kept until the tombstones are sent, so an interrupted attempt starts over.
+ */
+async function resendEverything(context: BackendContext, token: string): Promise<SyncResult> {
+  const tombstones = await readUnlessInterrupted(context, token, selectTombstones);
+  if (!tombstones) return createFailure('interrupted');
 
-  if (!result.ok && result.error === 'unknown_cursor') {
-    // The server was restored from a backup, and may lack any record that it had acknowledged.
-    await writeIfTokenIsCurrent(context, { token }, async (session, account) => {
-      await markAllRecordsUnsent(session);
-      await upsertAccount(session, { ...account, cursor: null });
-    });
-    result = await exchangePages(context, token);
+  for (let start = 0; start < tombstones.length; start += MAX_SYNC_RECORDS) {
+    const changes = tombstones
+      .slice(start, start + MAX_SYNC_RECORDS)
+      .map((version) => ({ ...version, deleted: true, data: null }));
+    // The reply's changes are not needed, because the exchange below downloads every record.
+    const response = await context.backend.syncRecords(token, { cursor: null, changes });
+    if (!response.ok) return createFailure(response.error.code);
   }
 
-  // Purging before the sync could remove a delete that a restored server needs again.
-  if (result.ok) await purgeDeletedRecords(context.database, context.getNow());
-  return result;
+  await writeIfTokenIsCurrent(context, { token }, async (session, account) => {
+    await markAllRecordsUnsent(session);
+    await upsertAccount(session, { ...account, cursor: null });
+  });
+  return exchangePages(context, token);
+}
+
+/** Sends every unsent record and applies the server's changes. Calls must not overlap. */
+export async function syncRecords(context: BackendContext, token: string): Promise<SyncResult> {
+  const result = await exchangePages(context, token);
+  const isServerRestored = !result.ok && result.error === 'unknown_cursor';
+  return isServerRestored ? resendEverything(context, token) : result;
 }

@@ -49,5 +49,5 @@ export function parseServerChanges(changes: readonly SyncRecord[]): ServerChange
   const structure = costStructureSchema.array().safeParse(listRecords('structure')).data;
   const calculation = calculationSchema.array().safeParse(listRecords('calculation')).data;
   if (!profile || !structure || !calculation) return null;
-  return { records: { profile, structure, calculation }, purgedKeys: changes.filter(isPurged) };
+  return { records: { profile, structure, calculation }, tombstones: changes.filter(isPurged) };
 }

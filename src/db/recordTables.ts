@@ -6,6 +6,12 @@ import type { TableName } from './database';
 import type { RecordTable } from './recordSql';
 import { calculations, profiles, structures } from './schema';
 
+export interface RecordVersion {
+  kind: RecordKind;
+  id: string;
+  updatedAt: number;
+}
+
 export const TABLES_BY_KIND: Record<RecordKind, RecordTable> = {
   profile: profiles,
   structure: structures,

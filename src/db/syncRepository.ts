@@ -8,8 +8,9 @@ import type { PlatformProfile } from '@/logic/records/platformProfile';
 import { replaceCalculations, selectCalculations } from './calculationRows';
 import type { Session } from './database';
 import { isInList, type RecordTable } from './recordSql';
-import { isUnsent, TABLES_BY_KIND } from './recordTables';
+import { isUnsent, TABLES_BY_KIND, type RecordVersion } from './recordTables';
 import { calculations, profiles, structures } from './schema';
+import { upsertTombstones } from './tombstoneRepository';
 
 export interface RecordsByKind {
   profile: PlatformProfile[];
@@ -17,19 +18,10 @@ export interface RecordsByKind {
   calculation: Calculation[];
 }
 
-export interface RecordKey {
-  kind: RecordKind;
-  id: string;
-}
-
-export interface RecordVersion extends RecordKey {
-  updatedAt: number;
-}
-
 export interface ServerChanges {
   records: RecordsByKind;
   /** Deleted records whose contents the server has purged. */
-  purgedKeys: RecordKey[];
+  tombstones: RecordVersion[];
 }
 
 function getRecordColumns<Table extends RecordTable>(table: Table) {
@@ -37,10 +29,13 @@ function getRecordColumns<Table extends RecordTable>(table: Table) {
   return recordColumns;
 }
 
-/** Omits each table that has no element in `keys`. */
-function groupByTable<Key extends RecordKey>(keys: readonly Key[]): [RecordTable, Key[]][] {
-  const kinds = new Set(keys.map((key) => key.kind));
-  return [...kinds].map((kind) => [TABLES_BY_KIND[kind], keys.filter((key) => key.kind === kind)]);
+/** Omits each table that has no element in `versions`. */
+function groupByTable(versions: readonly RecordVersion[]): [RecordTable, RecordVersion[]][] {
+  const kinds = new Set(versions.map((version) => version.kind));
+  return [...kinds].map((kind) => [
+    TABLES_BY_KIND[kind],
+    versions.filter((version) => version.kind === kind),
+  ]);
 }
 
 function hasIdOf(table: RecordTable, records: readonly { id: string }[]) {
@@ -99,9 +94,12 @@ export async function markAllRecordsUnsent(session: Session): Promise<void> {
 /** Overwrites local rows without comparing stamps, except the rows that are unsent. */
 export async function applyServerChanges(
   session: Session,
-  { records, purgedKeys }: ServerChanges,
+  { records, tombstones }: ServerChanges,
 ): Promise<void> {
-  for (const [table, keys] of groupByTable(purgedKeys)) await deleteSentRows(session, table, keys);
+  for (const [table, versions] of groupByTable(tombstones)) {
+    await deleteSentRows(session, table, versions);
+  }
+  await upsertTombstones(session, tombstones);
 
   for (const profile of await deleteSentRows(session, profiles, records.profile)) {
     await session.insert(profiles).values({ ...profile, unsent: false });

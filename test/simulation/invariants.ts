@@ -38,9 +38,9 @@ export function checkServer(world) {
 }
 
 /** A row may vanish only through an old delete, which its account must have received. */
-function isPurgeAllowed(world, ownerId, version) {
+function listPurgeableDeletes(world, ownerId, version) {
   const candidates = ownerId ? getAccountModel(world, ownerId).history : [version];
-  return candidates.some(
+  return candidates.filter(
     ({ id, deleted, updatedAt }) =>
       id === version.id &&
       deleted &&
@@ -55,14 +55,21 @@ async function checkDeviceRecords(world, device) {
 
   for (const previous of model.versions.values()) {
     const current = versions.get(previous.id);
-    if (current) assert(current.updatedAt >= previous.updatedAt, 'a device lost an edit');
-    else assert(isPurgeAllowed(world, model.ownerId, previous), 'a device lost a record');
+    if (current) {
+      assert(current.updatedAt >= previous.updatedAt, 'a device lost an edit');
+    } else {
+      const deletes = listPurgeableDeletes(world, model.ownerId, previous);
+      assert(deletes.length > 0, 'a device lost a record');
+      model.purgedStamps.set(previous.id, Math.min(...deletes.map(({ updatedAt }) => updatedAt)));
+    }
   }
   for (const version of versions.values()) {
     if (isDeepStrictEqual(version, model.versions.get(version.id))) continue;
     const history = model.ownerId ? getAccountModel(world, model.ownerId).history : [];
     const isFromOwner = history.some((entry) => isDeepStrictEqual(entry, version));
     assert(isFromOwner, 'a device holds a version that its account never had');
+    const purgedStamp = model.purgedStamps.get(version.id) ?? 0;
+    assert(version.updatedAt >= purgedStamp, 'a purged record came back');
   }
   model.versions = versions;
 }

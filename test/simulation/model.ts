@@ -14,7 +14,14 @@ function createAccountModel() {
 }
 
 export function createDeviceModel() {
-  return { ownerId: null, token: null, versions: new Map(), isDeletionRequested: false };
+  return {
+    ownerId: null,
+    token: null,
+    versions: new Map(),
+    /** The stamp of each delete that the device has purged, by record id. */
+    purgedStamps: new Map(),
+    isDeletionRequested: false,
+  };
 }
 
 export function getAccountModel(world, accountId) {
@@ -40,7 +47,7 @@ export function recordOwner(world, { model }, ownerId) {
   if (model.ownerId === ownerId) return;
   const liveVersions = listLiveVersions(model.versions);
   for (const { name } of liveVersions) getAccountModel(world, ownerId).ownNames.add(name);
-  Object.assign(model, { ownerId, versions: indexById(liveVersions) });
+  Object.assign(model, { ownerId, versions: indexById(liveVersions), purgedStamps: new Map() });
 }
 
 export function recordDeletionRequest(world, { model }) {

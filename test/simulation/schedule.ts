@@ -115,7 +115,7 @@ const ACTIONS = [
     interleaveActions: [24, interleaveActions],
     dropReply: [10, dropReply],
     reconnect: [20, (world, device) => device.reconnect()],
-    relaunch: [10, (world, device) => device.launch()],
+    relaunch: [16, (world, device) => device.launch()],
   }),
 ];
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { Notice } from '@/components/feedback/Notice';
+import { ListRow } from '@/components/controls/ListRow';
 import { TextField } from '@/components/fields/TextField';
-import { Card } from '@/components/layout/Card';
+import { Card, RowGroup } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { foldText } from '@/logic/foldText';
 import { useAccount, useAccountClient } from '@/state/account/useAccount';
@@ -38,6 +38,7 @@ export function DeletionForm({ onRequested }: { onRequested: () => void }) {
               onChangeText={setTypedWord}
               autoCapitalize="characters"
               autoCorrect={false}
+              hint={t('account.deletion.warning')}
             />
           </Card>
           <Button
@@ -52,13 +53,14 @@ export function DeletionForm({ onRequested }: { onRequested: () => void }) {
         </>
       }
     >
-      <Notice
-        accent="red"
-        title={t('account.deletion.warning')}
-        message={t('account.deletion.exportFirst')}
-        action={{ label: t('common.export'), onPress: () => router.push('/export') }}
-      />
       <DeletionScope signedInEmail={isSignedIn ? account.email : null} />
+      <RowGroup>
+        <ListRow
+          icon="share-outline"
+          title={t('account.deletion.exportFirst')}
+          onPress={() => router.push('/export')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -82,8 +82,8 @@ export const account = {
   },
   deletion: {
     title: 'Delete my data',
-    warning: 'This cannot be undone',
-    exportFirst: 'If you want to keep your history, export it first.',
+    warning: 'This cannot be undone.',
+    exportFirst: 'Export your history first',
     listTitle: 'What is deleted',
     accountItem: 'Your account and its backup',
     deviceItem: 'Your data on this device',

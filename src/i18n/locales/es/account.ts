@@ -85,8 +85,8 @@ export const account: typeof english = {
   },
   deletion: {
     title: 'Eliminar mis datos',
-    warning: 'No se puede deshacer',
-    exportFirst: 'Si quieres conservar tu historial, expórtalo antes.',
+    warning: 'No se puede deshacer.',
+    exportFirst: 'Exportar el historial antes',
     listTitle: 'Qué se elimina',
     accountItem: 'Tu cuenta y su respaldo',
     deviceItem: 'Tus datos en este dispositivo',

@@ -86,8 +86,8 @@ export const account: typeof english = {
   },
   deletion: {
     title: 'Excluir meus dados',
-    warning: 'Não dá para desfazer',
-    exportFirst: 'Se quiser guardar seu histórico, exporte antes.',
+    warning: 'Não é possível desfazer.',
+    exportFirst: 'Exportar o histórico antes',
     listTitle: 'O que será excluído',
     accountItem: 'Sua conta e o backup dela',
     deviceItem: 'Seus dados neste aparelho',
