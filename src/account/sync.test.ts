@@ -153,16 +153,20 @@ describe('an invalid record', () => {
   });
 });
 
-test('a record from a later release stops the sync before the cursor passes it', async () => {
-  await phone.saveProfile(profile);
-  server.options.database.exec(`UPDATE records SET data = json_set(data, '$.currency', 'GBP')`);
-  const { cursor } = await tablet.loadAccount();
+test.each(['currency', 'sourceSnapshot.type'])(
+  'an unknown %s does not advance the cursor',
+  async (field) => {
+    await insertCalculations(phone.database, [buildCalculation()]);
+    await phone.waitUntilIdle();
+    server.options.database.exec(`UPDATE records SET data = json_set(data, '$.${field}', 'new')`);
+    const { cursor } = await tablet.loadAccount();
 
-  await tablet.sync();
+    await tablet.sync();
 
-  expect(tablet.getStatus().failure).toBe('updateRequired');
-  expect(await tablet.loadAccount()).toMatchObject({ cursor });
-});
+    expect(tablet.getStatus().failure).toBe('updateRequired');
+    expect(await tablet.loadAccount()).toMatchObject({ cursor });
+  },
+);
 
 test('a 401 clears the token and keeps the records', async () => {
   server.revokeSessions();

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { RecordsByKind, ServerChanges } from '@/db/syncRepository';
 import type { SyncRecord } from '@/logic/records/api';
 import {
@@ -6,7 +8,7 @@ import {
   RECORD_KINDS,
   type RecordKind,
 } from '@/logic/records/apiLimits';
-import { calculationSchema } from '@/logic/records/calculation';
+import { calculationSchema, type SourceSnapshot } from '@/logic/records/calculation';
 import { costStructureSchema } from '@/logic/records/costStructure';
 import { platformProfileSchema } from '@/logic/records/platformProfile';
 
@@ -38,6 +40,21 @@ function isPurged(change: SyncRecord): boolean {
   return change.deleted && change.data === null;
 }
 
+/** Validates each distinct snapshot once: it is most of a calculation, and a page repeats a few. */
+function createCalculationPageSchema() {
+  const snapshotsByJson = new Map<string, SourceSnapshot | undefined>();
+  const sourceSnapshot = z
+    .transform((value) => {
+      const json = JSON.stringify(value);
+      if (!snapshotsByJson.has(json)) {
+        snapshotsByJson.set(json, calculationSchema.shape.sourceSnapshot.safeParse(value).data);
+      }
+      return snapshotsByJson.get(json);
+    })
+    .nonoptional();
+  return calculationSchema.extend({ sourceSnapshot }).array();
+}
+
 /** Returns null if a record fails this release's schema, which means a later release wrote it. */
 export function parseServerChanges(changes: readonly SyncRecord[]): ServerChanges | null {
   const listRecords = (kind: RecordKind) =>
@@ -47,7 +64,7 @@ export function parseServerChanges(changes: readonly SyncRecord[]): ServerChange
 
   const profile = platformProfileSchema.array().safeParse(listRecords('profile')).data;
   const structure = costStructureSchema.array().safeParse(listRecords('structure')).data;
-  const calculation = calculationSchema.array().safeParse(listRecords('calculation')).data;
+  const calculation = createCalculationPageSchema().safeParse(listRecords('calculation')).data;
   if (!profile || !structure || !calculation) return null;
   return { records: { profile, structure, calculation }, tombstones: changes.filter(isPurged) };
 }
