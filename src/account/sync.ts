@@ -9,7 +9,7 @@ import {
 } from '@/db/syncRepository';
 import { selectTombstones } from '@/db/tombstoneRepository';
 import type { SyncRecord, SyncResponse } from '@/logic/records/api';
-import { MAX_SYNC_RECORDS, type RecordKind } from '@/logic/records/apiLimits';
+import { MAX_SYNC_RECORDS } from '@/logic/records/apiLimits';
 import { createFailure, createSuccess, type Result } from '@/logic/result';
 import type { BackendFailure } from '@/services/backend';
 
