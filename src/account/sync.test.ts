@@ -153,6 +153,18 @@ describe('an invalid record', () => {
   });
 });
 
+test('a full page of invalid records does not block the next page', async () => {
+  const invalidCalculations = Array.from({ length: MAX_SYNC_RECORDS }, () =>
+    buildCalculation({ productName: '' }),
+  );
+  await insertCalculations(phone.database, [
+    ...invalidCalculations,
+    buildCalculation({ productName: 'Valid' }),
+  ]);
+  await phone.waitUntilIdle();
+  expect(server.listNames(EMAIL)).toEqual(['Valid']);
+});
+
 test.each(['currency', 'sourceSnapshot.type'])(
   'an unknown %s does not advance the cursor',
   async (field) => {

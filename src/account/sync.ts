@@ -42,13 +42,12 @@ function listAcceptedChanges(sent: readonly SyncRecord[], reply: SyncResponse): 
 }
 
 async function exchangePages(context: BackendContext, token: string): Promise<SyncResult> {
-  // Paging by id passes over rejected records, which stay unsent and are retried by the next sync.
-  const lastSentIds = { profile: '', structure: '', calculation: '' };
-  let rejectedCount = 0;
+  // Rejected records stay unsent. This sync skips them from then on, and the next one retries them.
+  const rejectedIds: string[] = [];
 
   for (;;) {
     const page = await readUnlessInterrupted(context, token, async (session, { cursor }) => {
-      const records = await selectUnsentRecords(session, lastSentIds, MAX_SYNC_RECORDS);
+      const records = await selectUnsentRecords(session, rejectedIds, MAX_SYNC_RECORDS);
       return { ...buildOutgoingPage(records), cursor };
     });
     if (!page) return createFailure('interrupted');
@@ -71,9 +70,8 @@ async function exchangePages(context: BackendContext, token: string): Promise<Sy
       await upsertAccount(session, { ...account, cursor: reply.cursor, lastSyncAt });
     });
 
-    rejectedCount += reply.rejected.length;
-    if (isLastPage) return createSuccess({ rejectedCount });
-    for (const { kind, id } of changes) lastSentIds[kind] = id;
+    rejectedIds.push(...reply.rejected.map(({ id }) => id));
+    if (isLastPage) return createSuccess({ rejectedCount: rejectedIds.length });
   }
 }
 

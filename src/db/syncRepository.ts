@@ -1,4 +1,4 @@
-import { and, getTableColumns, gt, not, sql } from 'drizzle-orm';
+import { and, getTableColumns, not, sql } from 'drizzle-orm';
 
 import type { RecordKind } from '@/logic/records/apiLimits';
 import type { Calculation } from '@/logic/records/calculation';
@@ -43,30 +43,29 @@ function hasIdOf(table: RecordTable, records: readonly { id: string }[]) {
   return isInList(table.id, ids);
 }
 
-/** Returns up to `limit` unsent records of each kind in id order, starting after `afterIds`. */
+/** Returns the `limit` oldest unsent records of each kind, except those in `excludedIds`. */
 export async function selectUnsentRecords(
   session: Session,
-  afterIds: Record<RecordKind, string>,
+  excludedIds: readonly string[],
   limit: number,
 ): Promise<RecordsByKind> {
+  // Rows in rowid order share database pages, which makes clearing their flags cheap. The unary
+  // plus keeps SQLite on the index of unsent rows instead of scanning the table.
+  const isInBatch = (table: RecordTable) => sql`rowid in (
+    select rowid from ${table}
+    where ${isUnsent(table)} and not ${isInList(table.id, excludedIds)}
+    order by +rowid limit ${limit}
+  )`;
   return {
     profile: await session
       .select(getRecordColumns(profiles))
       .from(profiles)
-      .where(and(isUnsent(profiles), gt(profiles.id, afterIds.profile)))
-      .orderBy(profiles.id)
-      .limit(limit),
+      .where(isInBatch(profiles)),
     structure: await session
       .select(getRecordColumns(structures))
       .from(structures)
-      .where(and(isUnsent(structures), gt(structures.id, afterIds.structure)))
-      .orderBy(structures.id)
-      .limit(limit),
-    calculation: await selectCalculations(session, {
-      where: and(isUnsent(calculations), gt(calculations.id, afterIds.calculation)),
-      orderBy: [calculations.id],
-      limit,
-    }),
+      .where(isInBatch(structures)),
+    calculation: await selectCalculations(session, { where: isInBatch(calculations) }),
   };
 }
 
