@@ -14,7 +14,7 @@ import {
 import { describeFieldError } from './describeFieldError';
 import type { Localizer } from './localizer';
 
-export interface QuestionText {
+interface QuestionText {
   topic: keyof Answers;
   title: string;
   inferredAnswer: string | null;

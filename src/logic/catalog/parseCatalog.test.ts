@@ -93,6 +93,13 @@ describe('weights', () => {
     expect((await readColumn('Weight', cells)).unansweredTopics).toEqual(['weightUnit']);
   });
 
+  test.each([
+    ['Weight (g)', '1,2'],
+    ['Weight (kg)', '450'],
+  ])('"%s" with %s asks for the unit', async (title, cell) => {
+    expect((await readColumn(title, [cell])).unansweredTopics).toEqual(['weightUnit']);
+  });
+
   test('an answer overrides the inferred unit', async () => {
     const catalog = await readColumn('Weight', ['120'], { weightUnit: 'kg' });
     expect(listValues(catalog, 'weightGrams')).toEqual([120_000]);

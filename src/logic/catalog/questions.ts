@@ -27,7 +27,7 @@ export type Questions = {
 
 const MONEY_FIELDS = ['productCost', 'packagingCost', 'price'] as const;
 
-/** Marketplaces ship nothing this heavy in kilograms. */
+/** Few marketplace products weigh this many kilograms. */
 const MIN_IMPLAUSIBLE_KILOGRAMS = 100;
 const MIN_PLAUSIBLE_GRAMS = 10;
 /** A percent cell above 1,000% is implausible even as a mistake. */
@@ -69,15 +69,22 @@ function inferWeightUnit(values: readonly number[]): WeightUnit | null {
   return values.every((value) => value >= MIN_PLAUSIBLE_GRAMS) ? 'g' : null;
 }
 
+function contradictsUnit(value: number, unit: WeightUnit): boolean {
+  return unit === 'kg'
+    ? value >= MIN_IMPLAUSIBLE_KILOGRAMS
+    : value < MIN_PLAUSIBLE_GRAMS && !Number.isInteger(value);
+}
+
 function findWeightUnitQuestion(table: ProductTable): Questions['weightUnit'] {
-  if (findTitleWeightUnit(getFieldTitle(table, 'weightGrams'))) return null;
+  const titleUnit = findTitleWeightUnit(getFieldTitle(table, 'weightGrams'));
   const cells = listColumnCells(table, table.mapping.weightGrams);
   const values = listBareNumbers(cells.filter((cell) => !findAmbiguousMark(cell)));
-  if (values.length === 0) return null;
+  const example = values.find((value) => titleUnit === null || contradictsUnit(value, titleUnit));
+  if (example === undefined) return null;
   return {
-    examples: values.slice(0, 1),
+    examples: [example],
     options: ['g', 'kg'],
-    inferredAnswer: inferWeightUnit(values),
+    inferredAnswer: titleUnit === null ? inferWeightUnit(values) : null,
   };
 }
 
