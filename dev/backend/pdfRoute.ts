@@ -8,7 +8,9 @@ const MAX_HTML_BYTES = 32 * 1024 * 1024;
 /** Launches Chromium for one job, so that an idle backend has no browser process. */
 async function renderPdf(html: string): Promise<Uint8Array<ArrayBuffer>> {
   const { chromium } = await import('@playwright/test');
-  const browser = await chromium.launch(getChromiumLaunchOptions());
+  // Playwright's own handlers would consume a signal that is meant to stop the backend.
+  const signalOptions = { handleSIGINT: false, handleSIGTERM: false, handleSIGHUP: false };
+  const browser = await chromium.launch({ ...getChromiumLaunchOptions(), ...signalOptions });
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     await page.route('**/*', (route) => route.abort());

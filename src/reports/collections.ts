@@ -23,7 +23,9 @@ export function groupItems<Item>(
 export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return (key) => {
-    const value = values.get(key) ?? compute(key);
+    const cachedValue = values.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = compute(key);
     values.set(key, value);
     return value;
   };

@@ -1,8 +1,7 @@
 import type { Database } from '@/db/database';
 import { listCalculationsByIds, listScopeIds, type RowWindow } from '@/db/reportRepository';
 import { foldText } from '@/logic/foldText';
-import type { Breakdown, BreakdownLine } from '@/logic/pricing/breakdown';
-import type { ChargeKind } from '@/logic/pricing/charges';
+import type { Breakdown } from '@/logic/pricing/breakdown';
 import { getSavedBreakdown } from '@/logic/pricing/savedCalculation';
 import type { Calculation } from '@/logic/records/calculation';
 import type { ReportScope } from '@/logic/reportScope';
@@ -34,12 +33,6 @@ export async function loadReportRows(
     async (ids) => (await listCalculationsByIds(database, ids)).map(createReportRow),
     reportProgress,
   );
-}
-
-export function sumChargeKind({ platformLines, sellerLines }: Breakdown, kind: ChargeKind): number {
-  const addAmount = (sum: number, { charge, amount }: BreakdownLine) =>
-    charge.kind === kind ? sum + amount : sum;
-  return platformLines.reduce(addAmount, 0) + sellerLines.reduce(addAmount, 0);
 }
 
 /** Returns the message key that says where the price of `calculation` came from. */

@@ -1,10 +1,11 @@
 import { getChargeLabel, getSourceName } from '@/i18n/describePricing';
 import type { Localizer } from '@/i18n/localizer';
-import type { ChargeKind } from '@/logic/pricing/charges';
+import { sumLines } from '@/logic/pricing/breakdown';
+import { isPlatformCharge, type ChargeKind } from '@/logic/pricing/charges';
 import type { ForeignCost } from '@/logic/records/calculation';
 
 import { memoize } from '../collections';
-import { getPriceLabelKey, sumChargeKind, type ReportRow } from '../reportRows';
+import { getPriceLabelKey, type ReportRow } from '../reportRows';
 import {
   createDayCell,
   createMoneyCell,
@@ -33,6 +34,15 @@ function createMoneyColumn(header: string, getCents: (row: ReportRow) => number 
   return createColumn(header, (row) => createMoneyCell(getCents(row), row.calculation.currency));
 }
 
+/** The cell is empty in a calculation that has no charge of `kind`. */
+function createChargeColumn(header: string, kind: ChargeKind): Column {
+  const side = isPlatformCharge(kind) ? 'platformLines' : 'sellerLines';
+  return createMoneyColumn(header, ({ breakdown }) => {
+    const lines = breakdown[side].filter(({ charge }) => charge.kind === kind);
+    return lines.length > 0 ? sumLines(lines) : null;
+  });
+}
+
 /** One column for every kind of charge. With the profit, they add up to the price. */
 export function listChargeColumns({ t }: Localizer): Column[] {
   const headers: Record<ChargeKind, string> = {
@@ -50,7 +60,7 @@ export function listChargeColumns({ t }: Localizer): Column[] {
     costLine: t('reports.columns.structureCosts'),
   };
   return (Object.keys(headers) as ChargeKind[]).map((kind) =>
-    createMoneyColumn(headers[kind], (row) => sumChargeKind(row.breakdown, kind)),
+    createChargeColumn(headers[kind], kind),
   );
 }
 

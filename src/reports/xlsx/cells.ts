@@ -36,10 +36,9 @@ const DAY_FORMATS: Record<Language, string> = {
   en: 'yyyy-mm-dd',
 };
 
-/** The three sections are for positive amounts, negative amounts and zero. */
 function getMoneyFormat(currency: Currency): string {
   const amount = `"${CURRENCY_SYMBOLS[currency]} "#,##0${hasCents(currency) ? '.00' : ''}`;
-  return `${amount};[Red]-${amount};"–"`;
+  return `${amount};[Red]-${amount}`;
 }
 
 const MONEY_FORMATS = new Map(

@@ -1,7 +1,8 @@
+import { readPdf } from '../../support/readPdf';
 import { listRecords, readWorkbook } from '../../support/readWorkbook';
 
 import { expect, openApp } from './app';
-import { downloadFile, readPdf } from './downloads';
+import { downloadFile } from './downloads';
 
 export async function openExport(page, seed, parameters = {}) {
   await openApp(page, seed);
