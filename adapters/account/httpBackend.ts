@@ -1,4 +1,5 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+// Metro defers a named import until its first use, but loads a default import at startup.
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 
 import {
@@ -21,14 +22,13 @@ const RATE_TIMEOUT_MS = 5000;
 type HttpResponse = AxiosResponse<{ error?: ApiErrorCode } | null> | null;
 
 function sendRequest(config: AxiosRequestConfig, token?: string): Promise<HttpResponse> {
-  const request = axios.request({
+  const client = create({
     timeout: DEFAULT_TIMEOUT_MS,
     validateStatus: null,
     headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
-    ...config,
   });
   // An AxiosError holds the token and the request body, so it must not leave this module.
-  return request.catch(() => null);
+  return client.request(config).catch(() => null);
 }
 
 function parseFailure(response: HttpResponse): BackendFailure {
@@ -49,7 +49,7 @@ function parseConfirmation(response: HttpResponse): BackendResult<void> {
     : createFailure(parseFailure(response));
 }
 
-/** `defaults` must contain `baseURL`. axios and the schemas load with the first request. */
+/** `defaults` must contain `baseURL`. */
 export function createHttpBackend(defaults: AxiosRequestConfig): Backend & RateSource {
   const signInConfig = { ...defaults, method: 'POST', url: '/auth/sign-in' };
   return {

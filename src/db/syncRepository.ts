@@ -1,6 +1,5 @@
 import { and, getTableColumns, not, sql } from 'drizzle-orm';
 
-import type { RecordKind } from '@/logic/records/apiLimits';
 import type { Calculation } from '@/logic/records/calculation';
 import type { CostStructure } from '@/logic/records/costStructure';
 import type { PlatformProfile } from '@/logic/records/platformProfile';
