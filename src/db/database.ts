@@ -30,9 +30,14 @@ export interface Database {
 /** Replaces DrizzleQueryError, whose message contains the seller's data as parameters. */
 export class QueryError extends Error {}
 
+/** SQLite's default of 2 MB makes a catalog's insert re-read its index pages many times. */
+const PAGE_CACHE_KIB = 32_000;
+
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
-  await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  await connection.executeScript(
+    `PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+  );
 
   const session = drizzle(async (statement, parameters, method) => {
     const rows = await connection.queryRows(statement, parameters);

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { StatusTag } from '@/components/feedback/StatusTag';
+import { FigureRow } from '@/components/layout/FigureRow';
 import { Column, Row } from '@/components/layout/Stack';
 import { LowerPriceNotice } from '@/components/pricing/LowerPriceNotice';
 import { getProfitTone } from '@/components/pricing/profitTone';
 import { ProportionBar } from '@/components/pricing/ProportionBar';
 import { SourceBadge, type BadgeSource } from '@/components/pricing/SourceBadge';
-import { Figure } from '@/components/text/Figure';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { describeUnpricedQuote, getSourceName } from '@/i18n/describePricing';
@@ -79,27 +79,22 @@ export function PricedCard({
           {isBest && <StatusTag accent="green" icon="trophy" label={t('compare.best')} />}
           <Icon name="chevron-forward" size={18} tone="secondary" />
         </CardTitle>
-        <Row gap="sm" justify="space-between" align="flex-start" isWrapping>
-          <Figure
-            variant="field"
-            label={t('compare.suggested')}
-            tone="blue"
-            value={suggestion ? formatMoney(suggestion.price, currency) : '–'}
-          />
-          <Figure
-            variant="field"
-            align="center"
-            label={t('pricing.profit')}
-            tone={getProfitTone(breakdown.profit)}
-            value={formatMoney(breakdown.profit, currency)}
-          />
-          <Figure
-            variant="field"
-            align="right"
-            label={t('compare.netMargin')}
-            value={formatMargin(breakdown.netMarginPct)}
-          />
-        </Row>
+        <FigureRow
+          variant="field"
+          figures={[
+            {
+              label: t('compare.suggested'),
+              tone: 'blue',
+              value: suggestion ? formatMoney(suggestion.price, currency) : '–',
+            },
+            {
+              label: t('pricing.profit'),
+              tone: getProfitTone(breakdown.profit),
+              value: formatMoney(breakdown.profit, currency),
+            },
+            { label: t('compare.netMargin'), value: formatMargin(breakdown.netMarginPct) },
+          ]}
+        />
         <ProportionBar shares={breakdown} isSlim />
         {!suggestion && (
           <Text variant="footnote" tone="red">
