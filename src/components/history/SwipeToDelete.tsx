@@ -2,7 +2,7 @@ import type { PropsWithChildren, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { spacing } from '@/theme/tokens';
+import { size, spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 import { Icon } from '../text/Icon';
@@ -22,6 +22,8 @@ export function SwipeToDelete({ ref, onSwipingChange, onDelete, children }: Swip
     <Swipeable
       ref={ref}
       rightThreshold={DELETE_DISTANCE}
+      // A drag to the right never starts a swipe, so it stays available as the back gesture.
+      dragOffsetFromLeftEdge={size.contentMaxWidth}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableClose={() => onSwipingChange(false)}

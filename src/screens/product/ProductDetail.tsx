@@ -56,7 +56,9 @@ export function ProductDetail({ product }: { product: ProductOverview }) {
       <SavedPriceCard
         testID="latest-price"
         calculation={latest}
-        caption={t('product.latestPrice', { date: formatDate(latest.createdAt) })}
+        caption={t(latest.comparisonGroupId ? 'product.latestComparison' : 'product.latestPrice', {
+          date: formatDate(latest.createdAt),
+        })}
       />
       <ProductActions productKey={product.key} productName={latest.productName} />
       <TrendSection trends={trends} />

@@ -78,4 +78,5 @@ export const product = {
       confirm: 'Switch to {{saved}}',
     },
   },
+  latestComparison: 'Latest comparison · {{date}}',
 };

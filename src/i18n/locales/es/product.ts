@@ -81,4 +81,5 @@ export const product: typeof english = {
       confirm: 'Cambiar a {{saved}}',
     },
   },
+  latestComparison: 'Última comparación · {{date}}',
 };

@@ -80,4 +80,5 @@ export const product: typeof english = {
       confirm: 'Mudar para {{saved}}',
     },
   },
+  latestComparison: 'Última comparação · {{date}}',
 };
