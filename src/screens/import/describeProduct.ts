@@ -26,5 +26,5 @@ export function describeProduct(
   ]
     .filter((detail) => typeof detail === 'string')
     .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
-    .join(' · ');
+    .join(`${NO_BREAK_SPACE}· `);
 }

@@ -58,12 +58,6 @@ function listColumnOptions(
   return [{ value: null, title: describeColumn(table, null, localizer) }, ...options];
 }
 
-function ColumnStatusIcon({ columnIndex }: { columnIndex: ColumnMapping[ProductField] }) {
-  if (columnIndex === undefined) return <Icon name="alert-circle" tone="red" />;
-  if (columnIndex === null) return <Icon name="remove" tone="secondary" />;
-  return <Icon name="checkmark" />;
-}
-
 export function ColumnSection({ table, onSelectColumn }: ColumnSectionProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -71,15 +65,21 @@ export function ColumnSection({ table, onSelectColumn }: ColumnSectionProps) {
   return (
     <Section title={t('catalog.setup.columns')}>
       <RowGroup testID="import-columns">
-        {PRODUCT_FIELDS.map((field) => (
-          <ListRow
-            key={field}
-            leading={<ColumnStatusIcon columnIndex={table.mapping[field]} />}
-            title={t(`catalog.fields.${field}`)}
-            value={describeColumn(table, table.mapping[field], localizer)}
-            onPress={() => setOpenField(field)}
-          />
-        ))}
+        {PRODUCT_FIELDS.map((field) => {
+          const columnText = describeColumn(table, table.mapping[field], localizer);
+          const content =
+            table.mapping[field] === undefined
+              ? { leading: <Icon name="alert-circle" tone="red" />, subtitle: columnText }
+              : { value: columnText };
+          return (
+            <ListRow
+              key={field}
+              {...content}
+              title={t(`catalog.fields.${field}`)}
+              onPress={() => setOpenField(field)}
+            />
+          );
+        })}
       </RowGroup>
       {openField && (
         <OptionSheet
