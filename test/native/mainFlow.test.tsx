@@ -4,7 +4,6 @@ import { AppRoot } from '@/screens/root/AppRoot';
 import { loadApp } from '@/state/loadApp';
 
 import { createAccountServices } from '../../adapters/account/accountServices';
-import { NativeDatePicker } from '../../adapters/NativeDatePicker';
 import { openNodeConnection } from '../../dev/node/nodeDatabase';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -18,7 +17,6 @@ async function launchApp() {
     openSqlConnection: async () => openNodeConnection(),
     crashReporter: { sendReport: jest.fn() },
     files: { shareFile },
-    DatePicker: NativeDatePicker,
     ...createAccountServices(null),
     billing: {
       currentEntitlement: () => Promise.reject(new Error('offline')),
