@@ -120,7 +120,7 @@ test('a refused deletion stays pending across a relaunch, then completes', async
   expect(await listSavedCalculations(page)).toHaveLength(1);
 
   await page.unrouteAll();
-  await page.reload();
+  await page.goto('/settings');
   await expect(getText(page, 'Your account is gone from the server')).toBeVisible();
   expect(await listSavedCalculations(page)).toEqual([]);
 });
@@ -137,6 +137,16 @@ test('a deletion that gets 401 completes after sign-in with that address', async
   await submitSignIn(page, email);
 
   await expectDataDeleted(page);
+});
+
+test('a pending deletion can be replaced by clearing only the device', async ({ page }) => {
+  await signIn(page, createEmail());
+  await stubResponse(page, '/account', 401, { error: 'unauthorized' });
+  await submitDeletion(page);
+  await getButton(page, 'Clear only this device').click();
+  await getButton(page, 'Delete from this device').click();
+  await expectDataDeleted(page);
+  await expect(getText(page, 'its copy remains')).toBeVisible();
 });
 
 test("signed out, deletion clears the device and the account's copy remains", async ({ page }) => {
