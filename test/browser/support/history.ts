@@ -5,7 +5,7 @@ export function getEntries(page) {
 }
 
 /** Sorts by position, because a recycling list keeps its rows in any DOM order. */
-export function listProductNames(page) {
+function listProductNames(page) {
   return page
     .getByTestId('history-product-name')
     .evaluateAll((elements) =>
