@@ -26,7 +26,7 @@ export interface HistoryProduct {
   entries: HistoryEntry[];
 }
 
-export interface HistoryCounts {
+interface HistoryCounts {
   productCount: number;
   entryCount: number;
 }

@@ -2,7 +2,7 @@ import type { BreakdownLine } from '../pricing/breakdown';
 import type { Charge } from '../pricing/charges';
 
 /** A line is null on the side that does not pay `charge`. */
-export interface LinePair {
+interface LinePair {
   charge: Charge;
   earlier: BreakdownLine | null;
   later: BreakdownLine | null;
