@@ -1,8 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { TEST_TIME } from '../support/records';
+import { NO_PLATFORM_SOURCE } from '@/logic/records/feeSource';
+
+import { buildCalculation, TEST_TIME } from '../support/records';
 
 import { calculatePrice, expect, fillFields, getText, openApp, test } from './support/app';
+import { openHistory, runEntryAction } from './support/history';
 
 // The dev backend's rates are dated 4 January: 5.40 for USD, 0.75 for CNY and 6.00 for EUR.
 
@@ -21,7 +24,7 @@ async function expectConvertedCost(page, amount) {
   await expect(getText(page, 'Converted cost:')).toHaveText(`Converted cost: R$ ${amount}`);
 }
 
-test.beforeEach(({ page }) => page.clock.setFixedTime(TEST_TIME));
+test.beforeEach(({ page }) => page.clock.setSystemTime(TEST_TIME));
 
 test("acceptance 8: offline, yesterday's rate is used and labelled with its date", async ({
   page,
@@ -35,6 +38,7 @@ test("acceptance 8: offline, yesterday's rate is used and labelled with its date
   await expect(getText(page, 'Offline. Using the saved rate of Jan 7, 2027.')).toBeVisible();
   await calculatePrice(page, {});
   await expect(page.getByTestId('result-price')).toContainText('62.50');
+  await expect(getText(page, '(rate of Jan 7, 2027)')).toBeVisible();
 });
 
 test('a rate cached 11 hours ago is used without a request', async ({ page }) => {
@@ -80,4 +84,19 @@ test('import charges are added to the converted cost', async ({ page }) => {
   await enterForeignCost(page);
   await fillFields(page, { 'Import charges': '10' });
   await expectConvertedCost(page, '59.40');
+});
+
+test("a re-run converts the cost at today's rate", async ({ page }) => {
+  const foreignCost = {
+    amount: 1000,
+    currency: 'USD',
+    rate: 4,
+    rateDate: '2026-06-01',
+    importChargesPct: 0,
+  };
+  await openHistory(page, {
+    calculations: [buildCalculation({ source: NO_PLATFORM_SOURCE, inputs: { foreignCost } })],
+  });
+  await runEntryAction(page, 'Re-run with today’s inputs');
+  await expectConvertedCost(page, '54.00');
 });
