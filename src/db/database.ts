@@ -28,7 +28,7 @@ export interface Database {
 }
 
 /** Replaces DrizzleQueryError, whose message contains the seller's data as parameters. */
-export class QueryError extends Error {}
+class QueryError extends Error {}
 
 /** SQLite's default of 2 MB makes a catalog's insert re-read its index pages many times. */
 const PAGE_CACHE_KIB = 32_000;

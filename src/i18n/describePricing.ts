@@ -14,7 +14,7 @@ export function getChargeLabel(charge: Charge, { t }: Localizer): string {
   return charge.kind === 'costLine' ? (charge.label ?? '') : t(`pricing.charges.${charge.kind}`);
 }
 
-export function describeForeignCost(foreignCost: ForeignCost, localizer: Localizer): string {
+function describeForeignCost(foreignCost: ForeignCost, localizer: Localizer): string {
   const { t, formatMoney, formatNumber, formatDate, formatPct } = localizer;
   const conversion = t('pricing.conversion', {
     amount: formatMoney(foreignCost.amount, foreignCost.currency),

@@ -9,3 +9,8 @@ export function foldText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Orders alphabetically, ignoring accents and letter case. */
+export function compareFolded(left: string, right: string): number {
+  return foldText(left) < foldText(right) ? -1 : 1;
+}

@@ -17,7 +17,7 @@ export function createProgressReporter(
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastYieldTime = performance.now();
     }
-    if (signal.aborted) throw new Error('export was cancelled');
+    if (signal.aborted) throw new Error('signal was aborted');
   };
 }
 

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
+import type { SourceSnapshot } from '@/logic/records/calculation';
+import type { Palette } from '@/theme/palette';
 import { spacing } from '@/theme/tokens';
 
 import { Text } from '../text/Text';
@@ -8,6 +10,10 @@ import { Text } from '../text/Text';
 const DASH_ARRAYS = [undefined, '7 4', '1 4', '8 4 1 4', '3 5', '12 5'];
 const SAMPLE_WIDTH = 24;
 const SAMPLE_HEIGHT = 6;
+
+export function getSeriesColor(source: SourceSnapshot, palette: Palette): string {
+  return source.type === 'none' ? palette.text.secondary : palette.series[source.badgeColor];
+}
 
 export function getSeriesDash(index: number): string | undefined {
   return DASH_ARRAYS[index % DASH_ARRAYS.length];

@@ -22,7 +22,7 @@ export interface Figure {
 
 interface FigureRowProps {
   figures: readonly Figure[];
-  variant?: 'body' | 'field';
+  variant?: 'body' | 'field' | 'headline';
 }
 
 function getAlignment(index: number, count: number): 'center' | 'right' | undefined {

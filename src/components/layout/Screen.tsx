@@ -9,6 +9,7 @@ import { usePalette } from '@/theme/usePalette';
 import { ToastHost } from '../feedback/ToastHost';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** The scroll offset at which the price in a screen's first card leaves the viewport. */
 const STICKY_BAR_OFFSET = 80;
@@ -35,12 +36,18 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
+  const { scrollRef, recordOffset } = useFocusedInputScroll(isFocused);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: isTab ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+
+  function handleScroll(offset: number) {
+    recordOffset(offset);
+    setIsScrolled(offset > STICKY_BAR_OFFSET);
+  }
 
   return (
     <View role="main" style={[styles.fill, safeAreaPadding, { backgroundColor: palette.page }]}>
@@ -51,13 +58,12 @@ export function Screen({
             <View style={[styles.fill, contentColumn]}>{children}</View>
           ) : (
             <ScrollView
+              ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
               scrollEventThrottle={16}
-              onScroll={(event) =>
-                setIsScrolled(event.nativeEvent.contentOffset.y > STICKY_BAR_OFFSET)
-              }
+              onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
             >
               {children}
             </ScrollView>

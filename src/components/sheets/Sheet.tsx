@@ -40,7 +40,17 @@ function useSlideAnimation(onClose: () => void) {
     }),
   );
   const dragStartY = useRef(0);
-  useEffect(() => slideIn.start(), [slideIn]);
+  const [isPresented, setIsPresented] = useState(false);
+
+  // iOS cannot present a modal in the frame that dismisses another, as when a menu opens a sheet.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsPresented(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
+  useEffect(() => {
+    if (isPresented) slideIn.start();
+  }, [isPresented, slideIn]);
 
   const dragHandlers: ViewProps = {
     onStartShouldSetResponder: () => true,
@@ -54,7 +64,7 @@ function useSlideAnimation(onClose: () => void) {
       if (nativeEvent.pageY - dragStartY.current > DISMISS_DRAG_DISTANCE) onClose();
     },
   };
-  return { translateY, dragHandlers };
+  return { isPresented, translateY, dragHandlers };
 }
 
 /** The frame of every picker, filter and confirmation. It is open for as long as it is mounted. */
@@ -62,10 +72,11 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useLocalizer();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { translateY, dragHandlers } = useSlideAnimation(onClose);
+  const { isPresented, translateY, dragHandlers } = useSlideAnimation(onClose);
 
   return (
     <Modal
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

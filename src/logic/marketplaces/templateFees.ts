@@ -7,7 +7,7 @@ import { MARKETPLACE_TEMPLATES } from './templates';
 export const SHOPEE_SELLER_TYPES = ['company', 'individual', 'highVolumeIndividual'] as const;
 export type ShopeeSellerType = (typeof SHOPEE_SELLER_TYPES)[number];
 
-export const SHOPEE_HIGH_VOLUME_FEE = 300;
+const SHOPEE_HIGH_VOLUME_FEE = 300;
 export const AMAZON_INDIVIDUAL_PLAN_FEE = 200;
 export const MAGALU_NEW_SELLER_PCT = 9.9;
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SwitchRow } from '@/components/controls/ListRow';
 import { RowGroup } from '@/components/layout/Card';
 import { SelectRow } from '@/components/sheets/SelectRow';
-import { foldText } from '@/logic/foldText';
+import { compareFolded } from '@/logic/foldText';
 import { AMAZON_CATEGORIES, AMAZON_CATEGORY_FEES } from '@/logic/marketplaces/amazonCategories';
 import {
   AMAZON_INDIVIDUAL_PLAN_FEE,
@@ -26,7 +26,7 @@ export function AmazonTemplate() {
     value,
     title: t(`templates.amazon.categories.${value}`),
     subtitle: formatPct(AMAZON_CATEGORY_FEES[value].commissionPct),
-  })).sort((left, right) => (foldText(left.title) < foldText(right.title) ? -1 : 1));
+  })).sort((left, right) => compareFolded(left.title, right.title));
 
   return (
     <TemplateFrame marketplaceId="amazon" fees={createAmazonFees(answers)}>

@@ -13,6 +13,7 @@ import { useSettings } from '@/state/useSettings';
 
 import { CostField } from './CostField';
 import { ForeignCostFields } from './ForeignCostFields';
+import { LiveWarnings } from './LivePriceCard';
 import { MoreCosts } from './MoreCosts';
 import { SourceRows } from './SourceRows';
 import { TargetFields } from './TargetFields';
@@ -58,6 +59,7 @@ function Fields({ errors, hasWeight }: { errors: DraftErrors; hasWeight: boolean
         <TargetFields errors={errors} />
         {hasWeight && <WeightFields errors={errors} />}
       </RowGroup>
+      <LiveWarnings />
       <Card>
         <ProductNameField />
       </Card>

@@ -42,10 +42,16 @@ export function LivePriceCard() {
         )}
       </PriceHeadline>
       {hasNoPrice && <UnpricedNotice quote={quote} />}
-      {pricedQuote && <QuoteWarnings quote={pricedQuote} onSelectPrice={openResultAtPrice} />}
       {pricedQuote && <BaselineNotice quote={pricedQuote} />}
     </Card>
   );
+}
+
+/** It belongs below the main fields, so that it never moves the field that is being typed in. */
+export function LiveWarnings() {
+  const { quote } = useDraftQuote();
+  if (quote?.status !== 'priced') return null;
+  return <QuoteWarnings quote={quote} onSelectPrice={openResultAtPrice} />;
 }
 
 export function LiveStickyBar() {

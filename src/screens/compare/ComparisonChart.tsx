@@ -1,5 +1,5 @@
 import { LineChart } from '@/components/charts/LineChart';
-import { getSeriesDash, SeriesLegend } from '@/components/charts/SeriesLegend';
+import { getSeriesColor, getSeriesDash, SeriesLegend } from '@/components/charts/SeriesLegend';
 import { Card, Separator } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ValueRow } from '@/components/layout/ValueRow';
@@ -36,7 +36,7 @@ export function ComparisonChart({ rows, sharedPrice, currency }: ComparisonChart
 
   const series = rows.map(({ source: { snapshot }, quote }, index) => ({
     name: getSourceName(snapshot, localizer),
-    color: snapshot.type === 'none' ? palette.text.secondary : palette.series[snapshot.badgeColor],
+    color: getSeriesColor(snapshot, palette),
     dash: getSeriesDash(index),
     width: 2,
     points: listProfitPoints(quote.model, range).map(({ price, profit }) => ({

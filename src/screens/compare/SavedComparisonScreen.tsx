@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { Button } from '@/components/controls/Button';
-import { LoadingState, NotFoundState, ReadErrorState } from '@/components/feedback/QueryStates';
+import { MissingRecordScreen } from '@/components/history/MissingRecordScreen';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { ValueRow } from '@/components/layout/ValueRow';
@@ -29,11 +29,11 @@ export function SavedComparisonScreen() {
   const [calculation] = calculations;
   if (!calculation) {
     return (
-      <Screen title={t('compare.savedTitle')}>
-        {status === 'pending' && <LoadingState />}
-        {status === 'error' && <ReadErrorState onRetry={() => void refetch()} />}
-        {status === 'success' && <NotFoundState />}
-      </Screen>
+      <MissingRecordScreen
+        title={t('compare.savedTitle')}
+        status={status}
+        onRetry={() => void refetch()}
+      />
     );
   }
 

@@ -5,7 +5,7 @@ import { SourceBadge } from '@/components/pricing/SourceBadge';
 import { OptionSheet } from '@/components/sheets/OptionSheet';
 import { listHistorySources } from '@/db/historyRepository';
 import { getSourceName } from '@/i18n/describePricing';
-import { foldText } from '@/logic/foldText';
+import { compareFolded } from '@/logic/foldText';
 import type { FeeSource } from '@/logic/records/feeSource';
 import { useDatabase, useLocalizer } from '@/state/appContext';
 import { useSourceLookup } from '@/state/useSourceLookup';
@@ -38,7 +38,7 @@ export function SourceFilterSheet({ selectedSource, onChange, onClose }: SourceF
       subtitle: findSource(id) ? undefined : t('history.deletedSource'),
       leading: <SourceBadge source={snapshot} />,
     }))
-    .sort((left, right) => (foldText(left.title) < foldText(right.title) ? -1 : 1));
+    .sort((left, right) => compareFolded(left.title, right.title));
 
   return (
     <OptionSheet

@@ -4,11 +4,11 @@ import { LowerPriceToggle } from '@/components/catalog/LowerPriceToggle';
 import { InfoRow, OptionRow } from '@/components/controls/ListRow';
 import { StatusTag } from '@/components/feedback/StatusTag';
 import { RowGroup } from '@/components/layout/Card';
+import { FigureRow, type Figure } from '@/components/layout/FigureRow';
 import { Row } from '@/components/layout/Stack';
 import { ValueRow } from '@/components/layout/ValueRow';
 import { getProfitTone } from '@/components/pricing/profitTone';
 import { SourceBadge } from '@/components/pricing/SourceBadge';
-import { Figure } from '@/components/text/Figure';
 import { Text } from '@/components/text/Text';
 import { describeTarget, getSourceName } from '@/i18n/describePricing';
 import type { FallenPrice } from '@/logic/marginCheck/checkPrice';
@@ -22,6 +22,32 @@ import type { RepriceSelection } from './useRepriceSelection';
 interface FallenPriceCardProps {
   fallenPrice: FallenPrice;
   selection: RepriceSelection;
+}
+
+function PriceChange({
+  saved,
+  newPrice,
+}: {
+  saved: FallenPrice['saved'];
+  newPrice: number | null;
+}) {
+  const { t, formatDate, formatMoney } = useLocalizer();
+  const figures: Figure[] = [
+    {
+      tone: 'secondary',
+      label: t('catalog.marginCheck.savedPrice', { date: formatDate(saved.createdAt) }),
+      value: formatMoney(saved.resultPrice, saved.currency),
+    },
+  ];
+  if (newPrice !== null) {
+    figures.push({
+      testID: 'new-price',
+      tone: 'blue',
+      label: t('catalog.marginCheck.newPrice'),
+      value: formatMoney(newPrice, saved.currency),
+    });
+  }
+  return <FigureRow variant="headline" figures={figures} />;
 }
 
 function ProfitChange({ fallenPrice }: { fallenPrice: FallenPrice }) {
@@ -57,7 +83,7 @@ function ProfitChange({ fallenPrice }: { fallenPrice: FallenPrice }) {
 
 export function FallenPriceCard({ fallenPrice, selection }: FallenPriceCardProps) {
   const localizer = useLocalizer();
-  const { t, formatMoney, formatDate } = localizer;
+  const { t, formatMoney } = localizer;
   const { rounding } = useSettings();
   const { saved, source, profit } = fallenPrice;
   const { id, currency } = saved;
@@ -107,26 +133,7 @@ export function FallenPriceCard({ fallenPrice, selection }: FallenPriceCardProps
           </Row>
         )}
         <ProfitChange fallenPrice={fallenPrice} />
-        <Row isWrapping justify="space-between" align="flex-start">
-          <Figure
-            variant="headline"
-            tone="secondary"
-            label={t('catalog.marginCheck.savedPrice', { date: formatDate(saved.createdAt) })}
-            value={formatMoney(saved.resultPrice, currency)}
-          />
-          {newPrice !== null && (
-            <View style={styles.newPrice}>
-              <Figure
-                testID="new-price"
-                variant="headline"
-                tone="blue"
-                align="right"
-                label={t('catalog.marginCheck.newPrice')}
-                value={formatMoney(newPrice, currency)}
-              />
-            </View>
-          )}
-        </Row>
+        <PriceChange saved={saved} newPrice={newPrice} />
         {suggestion?.lowerPrice && (
           <LowerPriceToggle
             suggestedPrice={suggestion.price}
@@ -144,5 +151,4 @@ export function FallenPriceCard({ fallenPrice, selection }: FallenPriceCardProps
 const styles = StyleSheet.create({
   body: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
   profits: { gap: spacing.xs },
-  newPrice: { flexGrow: 1 },
 });

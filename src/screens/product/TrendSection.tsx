@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getSeriesDash } from '@/components/charts/SeriesLegend';
+import { getSeriesColor, getSeriesDash } from '@/components/charts/SeriesLegend';
 import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { Card, Separator } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
@@ -30,8 +30,7 @@ function TrendCard({ trend: { currency, period, series } }: { trend: PriceTrend 
       ...sourceSeries,
       sourceId,
       name: getSourceName(snapshot, localizer),
-      color:
-        snapshot.type === 'none' ? palette.text.secondary : palette.series[snapshot.badgeColor],
+      color: getSeriesColor(snapshot, palette),
       dash: getSeriesDash(index),
     };
   });
