@@ -103,3 +103,13 @@ test('an export passes a workbook to the share sheet', async () => {
     ),
   );
 });
+
+test('a screen reader can delete a History entry', async () => {
+  await saveAndOpenHistory();
+
+  fireEvent(await screen.findByTestId('history-entry'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+
+  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+});

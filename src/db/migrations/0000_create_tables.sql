@@ -32,7 +32,7 @@ CREATE TABLE `calculations` (
 	FOREIGN KEY (`snapshot_id`) REFERENCES `source_snapshots`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `calculations_by_date` ON `calculations` (`created_at`,`product_key`,`source_id`,`comparison_group_id`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `calculations_by_date` ON `calculations` (`created_at`,"product_key" desc,`source_id`,`comparison_group_id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `calculations_by_product` ON `calculations` (`product_key`,`created_at`,`source_id`,`comparison_group_id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `calculations_by_source` ON `calculations` (`source_id`,`product_key`,`created_at`,`comparison_group_id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `calculations_by_comparison` ON `calculations` (`comparison_group_id`) WHERE comparison_group_id is not null;--> statement-breakpoint
@@ -74,4 +74,11 @@ CREATE TABLE `structures` (
 	`name` text NOT NULL,
 	`badge_color` text NOT NULL,
 	`lines` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	PRIMARY KEY(`kind`, `id`)
 );
