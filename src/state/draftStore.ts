@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import {
   pickStoredValue,
-  saveStoredValue,
+  upsertStoredValue,
   type StoredValue,
   type StoredValuesByKey,
 } from '@/db/storedValueRepository';
@@ -36,14 +36,15 @@ export function updateDraft(currency: SaleCurrency, changes: Partial<CalculatorD
   }));
 }
 
-/** For event handlers. Rendering uses `useDraft`. */
+/** For event handlers. Rendering uses `useDraftSelector`. */
 export function getDraft(currency: SaleCurrency): CalculatorDraft {
   return useDraftStore.getState()[currency] ?? EMPTY_DRAFT;
 }
 
-export function useDraft(): CalculatorDraft {
+/** Re-renders only when the result of `selector` changes. */
+export function useDraftSelector<Value>(selector: (draft: CalculatorDraft) => Value): Value {
   const { currency } = useSettings();
-  return useDraftStore((drafts) => drafts[currency] ?? EMPTY_DRAFT);
+  return useDraftStore((drafts) => selector(drafts[currency] ?? EMPTY_DRAFT));
 }
 
 /** Subscribes to one property, so that a keystroke re-renders only its own field. */
@@ -51,7 +52,7 @@ export function useDraftProperty<Name extends keyof CalculatorDraft>(
   name: Name,
 ): [CalculatorDraft[Name], (value: CalculatorDraft[Name]) => void] {
   const { currency } = useSettings();
-  const value = useDraftStore((drafts) => (drafts[currency] ?? EMPTY_DRAFT)[name]);
+  const value = useDraftSelector((draft) => draft[name]);
   return [value, (newValue) => updateDraft(currency, { [name]: newValue })];
 }
 
@@ -64,9 +65,10 @@ export function useDraftPersistence(): void {
     return useDraftStore.subscribe((drafts) => {
       clearTimeout(timer);
       timer = setTimeout(() => {
-        saveStoredValue(database, DRAFTS_VALUE, drafts).catch((error: unknown) =>
-          reportError(crashReporter, 'databaseWrite', error),
-        );
+        // Screens read drafts from this store, so the write invalidates no query.
+        database
+          .write({ tables: [] }, (session) => upsertStoredValue(session, DRAFTS_VALUE, drafts))
+          .catch((error: unknown) => reportError(crashReporter, 'databaseWrite', error));
       }, SAVE_DEBOUNCE_MS);
     });
   }, [database, crashReporter]);

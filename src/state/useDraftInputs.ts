@@ -1,12 +1,12 @@
 import type { SourceChoice } from '@/logic/calculator/draft';
-import { parseDraft, type DraftErrors } from '@/logic/calculator/parseDraft';
+import { parseDraft, type DraftContext, type DraftErrors } from '@/logic/calculator/parseDraft';
 import { toLocalDay } from '@/logic/dateRange';
 import type { SaleInputs } from '@/logic/records/calculation';
 import { NO_PLATFORM_SOURCE, type FeeSource } from '@/logic/records/feeSource';
 import type { Result } from '@/logic/result';
 
 import { useLocalizer } from './appContext';
-import { useDraft, useDraftProperty } from './draftStore';
+import { useDraftProperty, useDraftSelector } from './draftStore';
 import { useIsPremium } from './premium/useIsPremium';
 import { useExchangeRate } from './useExchangeRate';
 import { useFeeSources } from './useFeeSources';
@@ -36,19 +36,26 @@ export function useDraftSource(): FeeSource {
   return resolveSource(sourceChoice, sources, isPremium);
 }
 
-/** The calculator's draft, parsed with the current settings and exchange rate. */
+export type ParsingContext = Omit<DraftContext, 'isWeightUsed'>;
+
+/** The settings and the exchange rate that the draft is parsed with. */
+export function useParsingContext(): ParsingContext {
+  const [foreignCurrency] = useDraftProperty('foreignCurrency');
+  const { currency, rounding } = useSettings();
+  const { decimalMark } = useLocalizer();
+  const now = useNow();
+  const { marketRate } = useExchangeRate(
+    foreignCurrency && { base: foreignCurrency, quote: currency },
+  );
+  return { currency, rounding, decimalMark, marketRate, today: toLocalDay(now) };
+}
+
 export function useDraftInputs({
   isWeightUsed,
 }: {
   isWeightUsed: boolean;
 }): Result<SaleInputs, DraftErrors> {
-  const draft = useDraft();
-  const { currency, rounding } = useSettings();
-  const { decimalMark } = useLocalizer();
-  const now = useNow();
-  const { marketRate } = useExchangeRate(
-    draft.foreignCurrency && { base: draft.foreignCurrency, quote: currency },
-  );
-  const today = toLocalDay(now);
-  return parseDraft(draft, { currency, rounding, decimalMark, marketRate, today, isWeightUsed });
+  const draft = useDraftSelector((currentDraft) => currentDraft);
+  const context = useParsingContext();
+  return parseDraft(draft, { ...context, isWeightUsed });
 }

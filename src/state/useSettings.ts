@@ -1,12 +1,11 @@
-import { SETTINGS_VALUE, updateSettings } from '@/db/settingsRepository';
+import { updateSettings } from '@/db/settingsRepository';
 import type { Settings } from '@/logic/settings';
 
-import { useDatabase } from './appContext';
-import { useStoredValue } from './useStoredValue';
+import { SettingsContext, useDatabase, useRequiredContext } from './appContext';
 import { useWriteFailureHandler } from './useWriteAction';
 
 export function useSettings(): Settings {
-  return useStoredValue(SETTINGS_VALUE);
+  return useRequiredContext(SettingsContext);
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

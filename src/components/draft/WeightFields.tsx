@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasBoxSize, parseBilledWeight, type DraftErrors } from '@/logic/calculator/parseDraft';
 import type { FieldError } from '@/logic/fieldErrors';
 import { useLocalizer } from '@/state/appContext';
-import { useDraft, useDraftProperty } from '@/state/draftStore';
+import { useDraftProperty, useDraftSelector } from '@/state/draftStore';
 import { size, spacing } from '@/theme/tokens';
 
 import { SegmentedControl } from '../controls/SegmentedControl';
@@ -41,11 +41,11 @@ function BoxSideField({ name, error }: { name: (typeof BOX_FIELDS)[number]; erro
 /** The draft's weight and optional box size. It belongs in a RowGroup. */
 export function WeightFields({ errors }: { errors: DraftErrors }) {
   const { t, decimalMark, formatWeight } = useLocalizer();
-  const draft = useDraft();
   const [weightUnit, setWeightUnit] = useDraftProperty('weightUnit');
-  const hasBox = hasBoxSize(draft);
-  const billedWeight = parseBilledWeight(draft, decimalMark);
-  const billedGrams = hasBox && billedWeight.ok ? billedWeight.value : null;
+  const billedGrams = useDraftSelector((draft) => {
+    const billedWeight = hasBoxSize(draft) ? parseBilledWeight(draft, decimalMark) : null;
+    return billedWeight?.ok ? billedWeight.value : null;
+  });
 
   return (
     <SeparatedRows>

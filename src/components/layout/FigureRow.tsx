@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TextTone } from '@/theme/palette';
 import { size, spacing, typography } from '@/theme/tokens';
 
-import { Text } from '../text/Text';
+import { Text, type TextProps } from '../text/Text';
 
 import { Column } from './Stack';
 import { ValueRow } from './ValueRow';
@@ -30,6 +30,26 @@ function getAlignment(index: number, count: number): 'center' | 'right' | undefi
   return index === count - 1 ? 'right' : 'center';
 }
 
+function FigureCell({
+  label,
+  value,
+  tone,
+  testID,
+  variant,
+  align,
+}: Figure & Pick<TextProps, 'variant' | 'align'>) {
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="footnote" tone="secondary" align={align}>
+        {label}
+      </Text>
+      <Text testID={testID} variant={variant} tone={tone} align={align} isStrong isNumeric>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 /** Labelled numbers across a card. If they do not fit on one line, each gets its own. */
 export function FigureRow({ figures, variant = 'body' }: FigureRowProps) {
   const { width, fontScale } = useWindowDimensions();
@@ -48,19 +68,14 @@ export function FigureRow({ figures, variant = 'body' }: FigureRowProps) {
 
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value, tone, testID }, index) => {
-        const align = getAlignment(index, figures.length);
-        return (
-          <View key={label} accessible style={styles.figure}>
-            <Text variant="footnote" tone="secondary" align={align}>
-              {label}
-            </Text>
-            <Text testID={testID} variant={variant} tone={tone} align={align} isStrong isNumeric>
-              {value}
-            </Text>
-          </View>
-        );
-      })}
+      {figures.map((figure, index) => (
+        <FigureCell
+          key={figure.label}
+          {...figure}
+          variant={variant}
+          align={getAlignment(index, figures.length)}
+        />
+      ))}
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { createFailure, createSuccess, type Result } from '../result';
 import type { CalculatorDraft, DraftField } from './draft';
 import { parseProductCost, type CostContext } from './parseProductCost';
 
-interface DraftContext extends CostContext {
+export interface DraftContext extends CostContext {
   rounding: Rounding;
   /** False when the weight fields are hidden. Their text can belong to an earlier product. */
   isWeightUsed: boolean;

@@ -7,8 +7,8 @@ import { MAX_PRODUCT_NAME_LENGTH } from '@/logic/limits';
 import { requiresWeight } from '@/logic/records/feeSource';
 import { parseName } from '@/logic/records/parseName';
 import { useLocalizer } from '@/state/appContext';
-import { useDraftProperty } from '@/state/draftStore';
-import { useDraftQuote } from '@/state/useDraftQuote';
+import { useDraftProperty, useDraftSelector } from '@/state/draftStore';
+import type { DraftPricer } from '@/state/useDraftPricer';
 import { useSettings } from '@/state/useSettings';
 
 import { CostField } from './CostField';
@@ -36,7 +36,13 @@ function ProductNameField() {
   );
 }
 
-function Fields({ errors, hasWeight }: { errors: DraftErrors; hasWeight: boolean }) {
+interface FieldsProps {
+  priceDraft: DraftPricer;
+  errors: DraftErrors;
+  hasWeight: boolean;
+}
+
+function Fields({ priceDraft, errors, hasWeight }: FieldsProps) {
   const { t } = useLocalizer();
   const { currency } = useSettings();
   const [foreignCurrency] = useDraftProperty('foreignCurrency');
@@ -59,7 +65,7 @@ function Fields({ errors, hasWeight }: { errors: DraftErrors; hasWeight: boolean
         <TargetFields errors={errors} />
         {hasWeight && <WeightFields errors={errors} />}
       </RowGroup>
-      <LiveWarnings />
+      <LiveWarnings priceDraft={priceDraft} />
       <Card>
         <ProductNameField />
       </Card>
@@ -69,14 +75,20 @@ function Fields({ errors, hasWeight }: { errors: DraftErrors; hasWeight: boolean
   );
 }
 
-export function CalculatorForm({ isSubmitted }: { isSubmitted: boolean }) {
-  const { source, inputs, quote } = useDraftQuote();
+interface CalculatorFormProps {
+  priceDraft: DraftPricer;
+  isSubmitted: boolean;
+}
+
+export function CalculatorForm({ priceDraft, isSubmitted }: CalculatorFormProps) {
+  const { source, inputs, quote } = useDraftSelector(priceDraft);
   const errors: DraftErrors = {
     ...getVisibleErrors(inputs, isSubmitted),
     ...(isSubmitted && quote?.status === 'weightRequired' && { weight: { code: 'required' } }),
   };
   return (
     <Fields
+      priceDraft={priceDraft}
       errors={Object.keys(errors).length > 0 ? errors : NO_ERRORS}
       hasWeight={requiresWeight(source.snapshot)}
     />

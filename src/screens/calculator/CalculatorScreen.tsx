@@ -10,7 +10,7 @@ import { clearProduct } from '@/logic/calculator/draft';
 import { useLocalizer } from '@/state/appContext';
 import { getDraft, updateDraft } from '@/state/draftStore';
 import { showToast } from '@/state/toastStore';
-import { useDraftQuote } from '@/state/useDraftQuote';
+import { useDraftPricer } from '@/state/useDraftPricer';
 import { useSettings } from '@/state/useSettings';
 
 import { CalculatorForm } from './CalculatorForm';
@@ -18,26 +18,21 @@ import { LivePriceCard, LiveStickyBar } from './LivePriceCard';
 
 const HELP_TOPICS = ['marginVsMarkup', 'bands', 'weight'] as const;
 
-function CalculateButton({ onValidate }: { onValidate: (isValid: boolean) => void }) {
-  const { t } = useLocalizer();
-  const { quote } = useDraftQuote();
-  const isValid = quote?.status === 'priced' || quote?.status === 'impossible';
-
-  function openResult() {
-    Keyboard.dismiss();
-    onValidate(isValid);
-    if (isValid) router.navigate('/result');
-    else showToast({ message: t('common.checkFields'), isError: true });
-  }
-
-  return <Button label={t('calculator.calculate')} onPress={openResult} />;
-}
-
 // The children subscribe to the draft themselves, so a keystroke does not re-render the screen.
 export function CalculatorScreen() {
   const { t } = useLocalizer();
   const { currency } = useSettings();
+  const priceDraft = useDraftPricer();
   const [hasFailedSubmit, setHasFailedSubmit] = useState(false);
+
+  function openResult() {
+    const { quote } = priceDraft(getDraft(currency));
+    const isValid = quote?.status === 'priced' || quote?.status === 'impossible';
+    Keyboard.dismiss();
+    setHasFailedSubmit(!isValid);
+    if (isValid) router.navigate('/result');
+    else showToast({ message: t('common.checkFields'), isError: true });
+  }
 
   function startNewProduct() {
     const previousDraft = getDraft(currency);
@@ -63,11 +58,11 @@ export function CalculatorScreen() {
           <HelpButton topics={HELP_TOPICS} />
         </>
       }
-      stickyBar={<LiveStickyBar />}
-      footer={<CalculateButton onValidate={(isValid) => setHasFailedSubmit(!isValid)} />}
+      stickyBar={<LiveStickyBar priceDraft={priceDraft} />}
+      footer={<Button label={t('calculator.calculate')} onPress={openResult} />}
     >
-      <LivePriceCard />
-      <CalculatorForm isSubmitted={hasFailedSubmit} />
+      <LivePriceCard priceDraft={priceDraft} />
+      <CalculatorForm priceDraft={priceDraft} isSubmitted={hasFailedSubmit} />
     </Screen>
   );
 }

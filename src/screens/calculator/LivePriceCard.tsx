@@ -7,7 +7,8 @@ import { PriceHeadline } from '@/components/pricing/PriceHeadline';
 import { QuoteWarnings } from '@/components/pricing/QuoteWarnings';
 import { StickyPriceBar } from '@/components/pricing/StickyPriceBar';
 import { useLocalizer } from '@/state/appContext';
-import { useDraftQuote } from '@/state/useDraftQuote';
+import { useDraftSelector } from '@/state/draftStore';
+import type { DraftPricer } from '@/state/useDraftPricer';
 import { useSettings } from '@/state/useSettings';
 
 import { BaselineNotice } from './BaselineNotice';
@@ -16,10 +17,10 @@ function openResultAtPrice(price: number) {
   router.navigate({ pathname: '/result', params: { price } });
 }
 
-export function LivePriceCard() {
+export function LivePriceCard({ priceDraft }: { priceDraft: DraftPricer }) {
   const { t } = useLocalizer();
   const { currency } = useSettings();
-  const { quote } = useDraftQuote();
+  const { quote } = useDraftSelector(priceDraft);
   const pricedQuote = quote?.status === 'priced' ? quote : null;
   const lowerPrice = pricedQuote?.suggestion?.lowerPrice;
   const hasNoPrice = quote?.status === 'impossible' || quote?.status === 'overweight';
@@ -48,14 +49,14 @@ export function LivePriceCard() {
 }
 
 /** It belongs below the main fields, so that it never moves the field that is being typed in. */
-export function LiveWarnings() {
-  const { quote } = useDraftQuote();
+export function LiveWarnings({ priceDraft }: { priceDraft: DraftPricer }) {
+  const { quote } = useDraftSelector(priceDraft);
   if (quote?.status !== 'priced') return null;
   return <QuoteWarnings quote={quote} onSelectPrice={openResultAtPrice} />;
 }
 
-export function LiveStickyBar() {
-  const { quote } = useDraftQuote();
+export function LiveStickyBar({ priceDraft }: { priceDraft: DraftPricer }) {
+  const { quote } = useDraftSelector(priceDraft);
   if (quote?.status !== 'priced') return null;
   return <StickyPriceBar breakdown={quote.breakdown} currency={quote.model.inputs.currency} />;
 }

@@ -2,16 +2,21 @@ import { DraftNumberField } from '@/components/draft/DraftNumberField';
 import { PCT_INPUT_PROPS, useMoneyInputProps } from '@/components/fields/fieldUnits';
 import { RowGroup, SeparatedRows } from '@/components/layout/Card';
 import { Disclosure } from '@/components/layout/Disclosure';
+import type { Localizer } from '@/i18n/localizer';
+import type { CalculatorDraft } from '@/logic/calculator/draft';
 import { parseMoreCosts, type DraftErrors } from '@/logic/calculator/parseDraft';
+import type { SaleCurrency } from '@/logic/money/currency';
 import { toBasisPoints, toPct } from '@/logic/money/integerMath';
 import { useLocalizer } from '@/state/appContext';
-import { useDraft } from '@/state/draftStore';
+import { useDraftSelector } from '@/state/draftStore';
 import { useSettings } from '@/state/useSettings';
 
-function useMoreCostsSummary(): string {
-  const { t, decimalMark, formatMoney, formatPct } = useLocalizer();
-  const { currency } = useSettings();
-  const costs = parseMoreCosts(useDraft(), currency, decimalMark);
+function summarizeMoreCosts(
+  draft: CalculatorDraft,
+  currency: SaleCurrency,
+  { t, decimalMark, formatMoney, formatPct }: Localizer,
+): string {
+  const costs = parseMoreCosts(draft, currency, decimalMark);
   if (!costs.ok) return t('common.checkFields');
 
   const { units, shippingCost, otherCosts, adsPct, affiliatePct } = costs.value;
@@ -25,9 +30,11 @@ function useMoreCostsSummary(): string {
 }
 
 export function MoreCosts({ errors }: { errors: DraftErrors }) {
-  const { t } = useLocalizer();
-  const moneyProps = useMoneyInputProps(useSettings().currency);
-  const summary = useMoreCostsSummary();
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { currency } = useSettings();
+  const moneyProps = useMoneyInputProps(currency);
+  const summary = useDraftSelector((draft) => summarizeMoreCosts(draft, currency, localizer));
   const { units, shippingCost, otherCosts, adsPct, affiliatePct } = errors;
   const hasError = [units, shippingCost, otherCosts, adsPct, affiliatePct].some(Boolean);
   return (

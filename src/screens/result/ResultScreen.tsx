@@ -11,11 +11,12 @@ import { Section } from '@/components/layout/Section';
 import { BreakdownList } from '@/components/pricing/BreakdownList';
 import { StickyPriceBar } from '@/components/pricing/StickyPriceBar';
 import { HelpButton } from '@/components/sheets/HelpButton';
-import type { PricedQuote } from '@/logic/pricing/quote';
+import { repriceQuote, type PricedQuote } from '@/logic/pricing/quote';
 import { createCalculation } from '@/logic/pricing/savedCalculation';
 import type { FeeSource } from '@/logic/records/feeSource';
 import { useLocalizer } from '@/state/appContext';
-import { useDraftQuote } from '@/state/useDraftQuote';
+import { useDraftSelector } from '@/state/draftStore';
+import { useDraftPricer } from '@/state/useDraftPricer';
 import { useTypedPrice } from '@/state/useTypedPrice';
 
 import { DiscountPlanner } from './DiscountPlanner';
@@ -37,7 +38,12 @@ function getSaveContent(source: FeeSource, quote: PricedQuote): SaveContent {
 export function ResultScreen() {
   const { t } = useLocalizer();
   const typedPrice = useTypedPrice();
-  const { source, quote } = useDraftQuote(typedPrice.price);
+  const priceDraft = useDraftPricer();
+  const { source, quote: suggestedQuote } = useDraftSelector(priceDraft);
+  const quote =
+    suggestedQuote && typedPrice.price !== null
+      ? repriceQuote(suggestedQuote, typedPrice.price)
+      : suggestedQuote;
   const pricedQuote = quote?.status === 'priced' ? quote : null;
   const saveContent = pricedQuote && !typedPrice.error ? getSaveContent(source, pricedQuote) : null;
   const { saveButton, ensureSaved } = useDraftSave(t('result.save'), saveContent);
