@@ -3,11 +3,9 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { DEFAULT_SETTINGS } from '@/logic/settings';
 import { reportError } from '@/services/crashReporter';
 import { useLocalizer, useServices } from '@/state/appContext';
 import type { StartupFailure } from '@/state/loadApp';
-import { LocalizerProvider } from '@/state/LocalizerProvider';
 import { usePalette } from '@/theme/usePalette';
 
 interface ErrorPageProps {
@@ -16,7 +14,7 @@ interface ErrorPageProps {
 }
 
 /** Does not use Screen, because the navigator may not be mounted. */
-function ErrorPage({ failure, onRetry }: ErrorPageProps) {
+export function ErrorPage({ failure, onRetry }: ErrorPageProps) {
   const { t } = useLocalizer();
   const palette = usePalette();
   return (
@@ -33,15 +31,6 @@ function ErrorPage({ failure, onRetry }: ErrorPageProps) {
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
     </ScrollView>
-  );
-}
-
-/** The settings are unreadable, so it uses the device's language. */
-export function StartupErrorScreen(props: ErrorPageProps) {
-  return (
-    <LocalizerProvider settings={DEFAULT_SETTINGS}>
-      <ErrorPage {...props} />
-    </LocalizerProvider>
   );
 }
 

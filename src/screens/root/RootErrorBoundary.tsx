@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren } from 'react';
 
 import { reportError, type CrashReporter } from '@/services/crashReporter';
 
-import { StartupErrorScreen } from './ErrorScreens';
+import { ErrorPage } from './ErrorScreens';
 
 /**
  * Catches render errors above the router's own boundary. React Native would raise them as a native
@@ -24,8 +24,6 @@ export class RootErrorBoundary extends Component<
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <StartupErrorScreen failure="render" onRetry={() => this.setState({ hasError: false })} />
-    );
+    return <ErrorPage failure="render" onRetry={() => this.setState({ hasError: false })} />;
   }
 }
