@@ -25,12 +25,37 @@ function toCalculation(
   row: CalculationRow,
   sourceSnapshot: SourceSnapshot | undefined,
 ): Calculation {
-  const { productKey, targetKind, targetValue, snapshotId, unsent, ...fields } = row;
-  if (!sourceSnapshot) throw new Error(`source_snapshots has no row with id ${snapshotId}`);
-  return Object.assign(fields, {
-    target: { kind: targetKind, value: targetValue },
+  if (!sourceSnapshot) throw new Error(`source_snapshots has no row with id ${row.snapshotId}`);
+  // Listed one by one, because rest syntax is several times slower over thousands of rows.
+  return {
+    id: row.id,
+    currency: row.currency,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+    deleted: row.deleted,
+    productName: row.productName,
+    productCost: row.productCost,
+    foreignCost: row.foreignCost,
+    units: row.units,
+    packagingCost: row.packagingCost,
+    weightGrams: row.weightGrams,
+    shippingCost: row.shippingCost,
+    otherCosts: row.otherCosts,
+    adsPct: row.adsPct,
+    affiliatePct: row.affiliatePct,
+    rounding: row.rounding,
+    sourceType: row.sourceType,
+    sourceId: row.sourceId,
+    suggestedPrice: row.suggestedPrice,
+    manualPrice: row.manualPrice,
+    resultPrice: row.resultPrice,
+    profit: row.profit,
+    netMarginPct: row.netMarginPct,
+    comparisonGroupId: row.comparisonGroupId,
+    overweightPlatforms: row.overweightPlatforms,
+    target: { kind: row.targetKind, value: row.targetValue },
     sourceSnapshot,
-  });
+  };
 }
 
 function toColumnValues(

@@ -17,6 +17,7 @@ import {
 import type { Language } from '@/logic/records/enums';
 
 import { createI18n } from './createI18n';
+import { memoizeMessages } from './memoizeMessages';
 
 const DATE_LOCALES = { 'pt-BR': ptBR, es, en: enUS };
 
@@ -42,25 +43,12 @@ export interface Localizer {
   formatDate: (time: number | string, pattern?: string) => string;
 }
 
-/** i18next resolves a key anew on each call, which adds up in a keystroke or a report. */
-function memoizeStaticMessages(t: TFunction): TFunction {
-  const messages = new Map<unknown, unknown>();
-  return new Proxy(t, {
-    apply(_target, _receiver, parameters: Parameters<TFunction>) {
-      const [key, options] = parameters;
-      if (options !== undefined) return t(...parameters);
-      if (!messages.has(key)) messages.set(key, t(...parameters));
-      return messages.get(key);
-    },
-  });
-}
-
 export function createLocalizer(language: Language, decimalMark: DecimalMark): Localizer {
   const formatCount = (count: number) => formatDecimal(count, 0, decimalMark);
   const i18n = createI18n(language, formatCount);
   return {
     i18n,
-    t: memoizeStaticMessages(i18n.t),
+    t: memoizeMessages(i18n.t),
     language,
     decimalMark,
     formatMoney: (cents, currency) => formatMoney(cents, currency, decimalMark),
