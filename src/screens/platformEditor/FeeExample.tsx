@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { TextField } from '@/components/fields/TextField';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
@@ -10,17 +8,11 @@ import { getProfitTone } from '@/components/pricing/profitTone';
 import { ProportionBar } from '@/components/pricing/ProportionBar';
 import { Text } from '@/components/text/Text';
 import { describeUnpricedQuote } from '@/i18n/describePricing';
-import { combineFields, getVisibleErrors } from '@/logic/fieldErrors';
-import { createExampleQuote } from '@/logic/marketplaces/feeExample';
-import { CURRENCY_SYMBOLS, getAmountStep, type SaleCurrency } from '@/logic/money/currency';
-import { parsePrice, parseWeight } from '@/logic/money/parseField';
-import { withDefault } from '@/logic/money/parseNumber';
+import { CURRENCY_SYMBOLS } from '@/logic/money/currency';
 import type { Quote } from '@/logic/pricing/quote';
-import type { FeeSchedule } from '@/logic/records/platformProfile';
 import { useLocalizer } from '@/state/appContext';
 
-/** 100.00, or 10,000 in a currency without cents. */
-const EXAMPLE_PRICE_STEPS = 10_000;
+import type { FeeExampleState } from './useFeeExample';
 
 function ExampleOutcome({ quote }: { quote: Quote | null }) {
   const localizer = useLocalizer();
@@ -61,54 +53,46 @@ function ExampleOutcome({ quote }: { quote: Quote | null }) {
   );
 }
 
-interface FeeExampleProps {
-  /** Null while the form has errors. */
-  fees: FeeSchedule | null;
-  hasShipping: boolean;
-  currency: SaleCurrency;
-}
-
-export function FeeExample({ fees, hasShipping, currency }: FeeExampleProps) {
-  const { t, decimalMark, formatAmount } = useLocalizer();
-  const [priceText, setPriceText] = useState(
-    formatAmount(EXAMPLE_PRICE_STEPS * getAmountStep(currency), currency),
-  );
-  const [weightText, setWeightText] = useState('500');
-  const sale = combineFields({
-    price: parsePrice(priceText, currency, decimalMark),
-    weightGrams: withDefault(parseWeight(hasShipping ? weightText : '', 'g', decimalMark), null),
-  });
-  const errors = getVisibleErrors(sale, true);
-
+export function FeeExample({ currency, priceField, weightField, quote }: FeeExampleState) {
+  const { t } = useLocalizer();
   return (
     <Section title={t('platformEditor.example.title')}>
       <Card>
         <Row gap="sm" align="flex-start">
           <TextField
+            {...priceField}
             isFlexible
             isNumeric
             label={t('platformEditor.example.price')}
             prefix={CURRENCY_SYMBOLS[currency]}
-            value={priceText}
-            onChangeText={setPriceText}
-            error={errors.price}
           />
-          {hasShipping && (
+          {weightField && (
             <TextField
+              {...weightField}
               isFlexible
               isNumeric
               label={t('pricing.weight')}
               suffix="g"
-              value={weightText}
-              onChangeText={setWeightText}
-              error={errors.weightGrams}
             />
           )}
         </Row>
-        <ExampleOutcome
-          quote={fees && sale.ok ? createExampleQuote(fees, { currency, ...sale.value }) : null}
-        />
+        <ExampleOutcome quote={quote} />
       </Card>
     </Section>
+  );
+}
+
+/** The example in one line, which stays in view above the Save button. */
+export function FeeExampleSummary({ currency, quote }: FeeExampleState) {
+  const { t, formatMoney } = useLocalizer();
+  return (
+    <Text variant="footnote" tone="secondary" align="center" isNumeric>
+      {quote?.status === 'priced'
+        ? t('platformEditor.example.summary', {
+            price: formatMoney(quote.breakdown.price, currency),
+            fees: formatMoney(quote.breakdown.platformFees, currency),
+          })
+        : t('platformEditor.example.incomplete')}
+    </Text>
   );
 }

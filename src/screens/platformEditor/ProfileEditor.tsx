@@ -12,10 +12,11 @@ import { useLocalizer } from '@/state/appContext';
 import { showToast } from '@/state/toastStore';
 
 import { BandsSection } from './BandsSection';
-import { FeeExample } from './FeeExample';
+import { FeeExample, FeeExampleSummary } from './FeeExample';
 import { AdditionalFeeFields, BasicFeeFields } from './FeeFields';
 import { ShippingSection } from './ShippingSection';
 import { TemplateSource } from './TemplateSource';
+import { useFeeExample } from './useFeeExample';
 import { useProfileForm } from './useProfileForm';
 import { useSaveProfile } from './useSaveProfile';
 
@@ -32,6 +33,11 @@ export function ProfileEditor({ profile }: { profile: PlatformProfile | null }) 
     isSubmitted,
   );
   const { form, locale, onChange } = sectionProps;
+  const example = useFeeExample({
+    fees: fees.ok ? fees.value : null,
+    hasShipping: form.shipping !== null,
+    currency: locale.currency,
+  });
   const saveAction = useSaveProfile(profile, () => setIsSaved(true));
 
   function submitForm() {
@@ -56,7 +62,10 @@ export function ProfileEditor({ profile }: { profile: PlatformProfile | null }) 
       title={t(profile ? 'platformEditor.editTitle' : 'platformEditor.newTitle')}
       actions={<HelpButton topics={HELP_TOPICS} />}
       footer={
-        <Button label={t('common.save')} isBusy={saveAction.isRunning} onPress={submitForm} />
+        <>
+          <FeeExampleSummary {...example} />
+          <Button label={t('common.save')} isBusy={saveAction.isRunning} onPress={submitForm} />
+        </>
       }
     >
       <SourceIdentityCard
@@ -70,11 +79,7 @@ export function ProfileEditor({ profile }: { profile: PlatformProfile | null }) 
       <BandsSection {...sectionProps} />
       <ShippingSection {...sectionProps} />
       <AdditionalFeeFields {...sectionProps} />
-      <FeeExample
-        fees={fees.ok ? fees.value : null}
-        hasShipping={form.shipping !== null}
-        currency={locale.currency}
-      />
+      <FeeExample {...example} />
       {profile?.marketplaceId && <TemplateSource marketplaceId={profile.marketplaceId} />}
       <UnsavedChangesGuard
         hasChanges={hasChanges}

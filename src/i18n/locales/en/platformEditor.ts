@@ -53,5 +53,6 @@ export const platformEditor = {
     title: 'What the fees take',
     price: 'On a sale of',
     incomplete: 'Fill in the fees to see an example.',
+    summary: 'On a {{price}} sale, the platform takes {{fees}}',
   },
 };

@@ -55,5 +55,6 @@ export const platformEditor: typeof english = {
     title: 'Cuánto se llevan las tarifas',
     price: 'En una venta de',
     incomplete: 'Completa las tarifas para ver un ejemplo.',
+    summary: 'De una venta de {{price}}, la plataforma cobra {{fees}}',
   },
 };

@@ -55,5 +55,6 @@ export const platformEditor: typeof english = {
     title: 'Quanto as taxas levam',
     price: 'Em uma venda de',
     incomplete: 'Preencha as taxas para ver um exemplo.',
+    summary: 'Em uma venda de {{price}}, a plataforma leva {{fees}}',
   },
 };
