@@ -6,6 +6,7 @@ import { enableScreens } from 'react-native-screens';
 import { startApp } from '@/startApp';
 
 import { createBrowserAccountServices } from './browser/accountServices';
+import { installBackButtonHandler } from './browser/backButton';
 import { BACKEND_URL } from './browser/backendUrl';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { createBrowserFileServices } from './browser/fileServices';
@@ -17,6 +18,7 @@ import { createStandInPremiumServices } from './standIns/premiumServices';
 
 // Hides inactive tabs, as on a phone.
 enableScreens();
+installBackButtonHandler();
 
 startApp(
   {

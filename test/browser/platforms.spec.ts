@@ -127,6 +127,15 @@ test('leaving with unsaved edits can be cancelled', async ({ page }) => {
   await expect(getField(page, 'Commission')).toHaveValue('15');
 });
 
+test("the browser's Back button also asks before discarding edits", async ({ page }) => {
+  await openEditor(page, shopee);
+  await fillFields(page, { Commission: '15' });
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+});
+
 test('discarding edits returns to the unchanged profile', async ({ page }) => {
   await openEditor(page, buildProfile());
   await fillFields(page, { Commission: '15' });
