@@ -10,19 +10,11 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
-const SHORT_DURATION_MS = 2500;
-const LONG_DURATION_MS = 8000;
-
 function ToastBar({ toast }: { toast: Toast }) {
   const { message, isError, action } = toast;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      dismissToast,
-      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
   }, [toast]);
 
   function runAction() {

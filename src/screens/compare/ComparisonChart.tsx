@@ -52,6 +52,9 @@ export function ComparisonChart({ rows, sharedPrice, currency }: ComparisonChart
     ...winnerRange,
     winners: series.filter((_, index) => winnerRange.winnerIndexes.includes(index)),
   }));
+  const winnerStrips = winnerRanges.flatMap(({ minPrice, maxPrice, winners: [winner] }) =>
+    winner ? [{ min: minPrice, max: maxPrice, color: winner.color, isStrip: true }] : [],
+  );
 
   return (
     <Section title={t('result.chartLabel')}>
@@ -66,11 +69,7 @@ export function ComparisonChart({ rows, sharedPrice, currency }: ComparisonChart
             7,
           )}
           lines={series}
-          zones={winnerRanges.flatMap(({ minPrice, maxPrice, winners }) =>
-            winners
-              .slice(0, 1)
-              .map(({ color }) => ({ min: minPrice, max: maxPrice, color, isStrip: true })),
-          )}
+          zones={winnerRanges.length > 1 ? winnerStrips : undefined}
           markers={series.map(({ color, sharedProfit }) => ({
             x: sharedPrice,
             y: sharedProfit,
