@@ -42,7 +42,9 @@ for (const { language, width, colorScheme, product } of VARIANTS) {
     }
 
     async function checkSheet(page, name, buttonName) {
-      await checkAfterTap(page, name, buttonName);
+      await page.getByRole('button', { name: buttonName }).first().click();
+      await page.getByRole('dialog').waitFor();
+      await checkScreen(page, name);
       await getButton(page, t('common.close')).click();
     }
 

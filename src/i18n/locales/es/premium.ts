@@ -65,7 +65,7 @@ export const premium: typeof english = {
     detail: 'Tú decides, y puedes cambiarlo en Ajustes.',
     placements: 'Solo en Resultado e Historial',
     granted: 'Permitir anuncios',
-    denied: 'No, gracias',
+    denied: 'No',
   },
   about: {
     title: 'Acerca de',

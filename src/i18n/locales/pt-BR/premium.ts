@@ -65,7 +65,7 @@ export const premium: typeof english = {
     detail: 'Você decide, e pode mudar em Ajustes.',
     placements: 'Só no Resultado e no Histórico',
     granted: 'Permitir anúncios',
-    denied: 'Não permitir',
+    denied: 'Não',
   },
   about: {
     title: 'Sobre',
