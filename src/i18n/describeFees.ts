@@ -1,7 +1,8 @@
 import type { Currency } from '@/logic/money/currency';
 import type { SourceSnapshot } from '@/logic/records/calculation';
 import type { CostLine } from '@/logic/records/costStructure';
-import type { FeeBand, FeeSchedule } from '@/logic/records/platformProfile';
+import type { BandRange } from '@/logic/records/feeRules';
+import type { FeeSchedule } from '@/logic/records/platformProfile';
 
 import type { Localizer } from './localizer';
 
@@ -9,8 +10,6 @@ export interface FeeDescription {
   label: string;
   value: string;
 }
-
-type BandRange = Pick<FeeBand, 'minPrice' | 'maxPrice'>;
 
 export function describePriceRange(
   { minPrice, maxPrice }: BandRange,

@@ -1,7 +1,6 @@
 import type { Localizer } from '@/i18n/localizer';
+import { memoize } from '@/logic/collections';
 import { toLocalDay } from '@/logic/dateRange';
-
-import { memoize } from './collections';
 
 /** A report repeats its days on many rows, and formatting one costs more than a row. */
 export function memoizeLocalizer(localizer: Localizer): Localizer {

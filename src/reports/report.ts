@@ -1,8 +1,8 @@
 import { listComparisonGroup } from '@/db/calculationRepository';
 import type { Database } from '@/db/database';
+import { groupItems, isNonEmpty } from '@/logic/collections';
 import type { ReportScope } from '@/logic/reportScope';
 
-import { groupItems, isNonEmpty } from './collections';
 import type { ReportProgress } from './progress';
 import type { ReportPart } from './reportParts';
 import { createReportRow, loadReportRows, type ReportRow, type RowGroup } from './reportRows';

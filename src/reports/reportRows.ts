@@ -1,12 +1,12 @@
 import type { Database } from '@/db/database';
 import { listCalculationsByIds, listScopeIds, type RowWindow } from '@/db/reportRepository';
+import { groupItems, memoize, type NonEmptyArray } from '@/logic/collections';
 import { foldText } from '@/logic/foldText';
 import type { Breakdown } from '@/logic/pricing/breakdown';
 import { getSavedBreakdown } from '@/logic/pricing/savedCalculation';
 import type { Calculation } from '@/logic/records/calculation';
 import type { ReportScope } from '@/logic/reportScope';
 
-import { groupItems, memoize, type NonEmptyArray } from './collections';
 import { ignoreProgress, mapBatches } from './progress';
 
 /** What the preview, the workbook and the PDF are all built from. */

@@ -1,4 +1,5 @@
 import type { Interval } from '../chartScale';
+import { groupItems } from '../collections';
 import type { SaleCurrency } from '../money/currency';
 import type { Calculation } from '../records/calculation';
 
@@ -18,16 +19,11 @@ export interface PriceTrend {
 }
 
 function groupBySource(calculations: readonly Calculation[]): TrendSeries[] {
-  const seriesBySourceId = new Map<string | null, TrendSeries>();
-  for (const calculation of calculations) {
-    const series = seriesBySourceId.get(calculation.sourceId);
-    seriesBySourceId.set(calculation.sourceId, {
-      calculations: [...(series?.calculations ?? []), calculation],
-      first: series?.first ?? calculation,
-      latest: calculation,
-    });
-  }
-  return [...seriesBySourceId.values()];
+  return groupItems(calculations, ({ sourceId }) => sourceId).map((group) => ({
+    calculations: group,
+    first: group[0],
+    latest: group.at(-1) ?? group[0],
+  }));
 }
 
 /** Returns a trend per currency, most recently used first. `calculations` must be oldest first. */

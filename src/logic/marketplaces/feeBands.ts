@@ -1,10 +1,5 @@
+import { sortBands, type BandRange } from '../records/feeRules';
 import type { FeeBand } from '../records/platformProfile';
-
-export type BandRange = Pick<FeeBand, 'minPrice' | 'maxPrice'>;
-
-export function sortBands<Band extends BandRange>(bands: readonly Band[]): Band[] {
-  return [...bands].sort((left, right) => left.minPrice - right.minPrice);
-}
 
 /** Returns the price ranges that `bands` leave uncovered. `step` is the smallest amount. */
 export function findBandGaps(bands: readonly BandRange[], step: number): BandRange[] {

@@ -1,11 +1,10 @@
 import type { FieldErrors } from '../fieldErrors';
 import { parseMoney, parsePct, parseWeight } from '../money/parseField';
 import type { ParsedNumber } from '../money/parseNumber';
-import { findOverlappingBands, findUnorderedIndexes } from '../records/feeRules';
+import { findOverlappingBands, findUnorderedIndexes, sortBands } from '../records/feeRules';
 import type { FeeBand, FeeSchedule, ShippingTable } from '../records/platformProfile';
 import { createFailure, createSuccess, type Result } from '../result';
 
-import { sortBands } from './feeBands';
 import type { BandForm, FeeForm, FormLocale, ShippingForm } from './feeForm';
 
 /** Keyed by the path of the field in the form, such as "bands.0.minPrice". */

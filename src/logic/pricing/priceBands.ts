@@ -1,3 +1,4 @@
+import { sortBands } from '../records/feeRules';
 import type { FeeBand, FeeSchedule } from '../records/platformProfile';
 
 import { splitPriceRange, type PriceRange } from './priceRange';
@@ -45,7 +46,7 @@ export function listPriceBands(
   fees: Pick<FeeSchedule, 'feeBands' | 'shipping'>,
   step: number,
 ): PriceBand[] {
-  const sortedBands = [...fees.feeBands].sort((left, right) => left.minPrice - right.minPrice);
+  const sortedBands = sortBands(fees.feeBands);
   const columnPrices = fees.shipping?.priceFrom ?? [];
   const startPrices = [...listBandStartPrices(sortedBands), ...columnPrices];
   const ranges = splitPriceRange({ minPrice: step, maxPrice: Infinity }, startPrices, step);

@@ -1,6 +1,6 @@
-// Consistency rules shared by the profile schema and the platform editor.
+// Band and table rules shared by the profile schema, the platform editor and the engine.
 
-interface BandRange {
+export interface BandRange {
   minPrice: number;
   maxPrice: number | null;
 }
@@ -8,6 +8,10 @@ interface BandRange {
 export interface BandOverlap {
   index: number;
   earlierIndex: number;
+}
+
+export function sortBands<Band extends BandRange>(bands: readonly Band[]): Band[] {
+  return [...bands].sort((left, right) => left.minPrice - right.minPrice);
 }
 
 /** Returns each band that shares a price with a band at a lower index. */

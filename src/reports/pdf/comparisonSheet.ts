@@ -1,12 +1,12 @@
 import { describeCharge, getChargeLabel, getSourceName } from '@/i18n/describePricing';
 import { describeVerdict } from '@/i18n/describeVerdict';
 import type { Localizer } from '@/i18n/localizer';
+import { groupItems } from '@/logic/collections';
 import { restoreComparisonRows } from '@/logic/comparison/savedComparison';
 import { getVerdict } from '@/logic/comparison/verdict';
 import { sumLines, type BreakdownLine } from '@/logic/pricing/breakdown';
 import type { Calculation } from '@/logic/records/calculation';
 
-import { groupItems } from '../collections';
 import { getRank, type ReportRow, type RowGroup } from '../reportRows';
 
 import {

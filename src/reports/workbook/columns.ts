@@ -1,10 +1,10 @@
 import { getChargeLabel, getSourceName } from '@/i18n/describePricing';
 import type { Localizer } from '@/i18n/localizer';
+import { memoize } from '@/logic/collections';
 import { sumLines } from '@/logic/pricing/breakdown';
 import { isPlatformCharge, type ChargeKind } from '@/logic/pricing/charges';
 import type { ForeignCost } from '@/logic/records/calculation';
 
-import { memoize } from '../collections';
 import { getPriceLabelKey, type ReportRow } from '../reportRows';
 import {
   createDayCell,
@@ -99,7 +99,6 @@ function describeStructureLines({ calculation, breakdown }: ReportRow, localizer
 /** The single columns that the sheets choose from. */
 export function createColumnCatalog(localizer: Localizer) {
   const { t, language } = localizer;
-  const getPriceLabel = memoize((key: ReturnType<typeof getPriceLabelKey>) => t(key));
   const targetLabels = {
     margin: t('pricing.targets.margin'),
     markup: t('pricing.targets.markup'),
@@ -138,7 +137,7 @@ export function createColumnCatalog(localizer: Localizer) {
       (row) => row.calculation.suggestedPrice,
     ),
     priceKind: createColumn(t('reports.columns.priceKind'), (row) =>
-      getPriceLabel(getPriceLabelKey(row.calculation)),
+      t(getPriceLabelKey(row.calculation)),
     ),
     units: createColumn(t('pricing.units'), (row) => row.calculation.units),
     unitCost: createMoneyColumn(

@@ -1,7 +1,7 @@
 // Sellers' formulas depend on the order of these sheets and columns. Add new ones at the end.
 import type { Localizer } from '@/i18n/localizer';
+import { createKeyNumbering } from '@/logic/collections';
 
-import { createKeyNumbering } from '../collections';
 import { mapBatches, sliceProgress, type ReportProgress } from '../progress';
 import { getRank, listLatestRows, type ReportRow } from '../reportRows';
 import { createMoneyCell, type Sheet } from '../xlsx/cells';

@@ -1,7 +1,7 @@
 import type { Localizer } from '@/i18n/localizer';
+import { createKeyNumbering, groupItems, memoize } from '@/logic/collections';
 import type { SourceSnapshot } from '@/logic/records/calculation';
 
-import { createKeyNumbering, groupItems, memoize } from '../collections';
 import type { ReportRow } from '../reportRows';
 import { createMoneyCell, createNumberCell, createPctCell, createTimeCell } from '../xlsx/cells';
 

@@ -2,8 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { Database } from '@/db/database';
 import { countScopeCalculations } from '@/db/reportRepository';
+import { isNonEmpty } from '@/logic/collections';
 import type { ReportScope } from '@/logic/reportScope';
-import { isNonEmpty } from '@/reports/collections';
 import type { Report } from '@/reports/report';
 import { listReportParts, type ReportFormat, type ReportPart } from '@/reports/reportParts';
 import { loadReportRows } from '@/reports/reportRows';
